@@ -1,0 +1,55 @@
+import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+import { formatLocalTime, getUtcOffsetMin } from './local-time';
+import type { TimeWindow } from './time-window';
+
+/** A date with no time zone, as `yyyy-MM-dd`. */
+export type CalendarDay = string;
+
+/** Both days are inclusive. */
+export type CalendarRange = { firstDay: CalendarDay; lastDay: CalendarDay };
+
+export const CALENDAR_DAY_PATTERN = 'yyyy-MM-dd';
+
+export function getCalendarDay(
+  timestamp: number,
+  timeZone: string,
+): CalendarDay {
+  const utcOffsetMin = getUtcOffsetMin(timestamp, timeZone);
+  return formatLocalTime(timestamp, utcOffsetMin, CALENDAR_DAY_PATTERN);
+}
+
+export function addCalendarDays(day: CalendarDay, count: number): CalendarDay {
+  return format(addDays(new UTCDate(day), count), CALENDAR_DAY_PATTERN);
+}
+
+export function countCalendarDays({ firstDay, lastDay }: CalendarRange) {
+  return (
+    differenceInCalendarDays(new UTCDate(lastDay), new UTCDate(firstDay)) + 1
+  );
+}
+
+export function getDayStartTs(day: CalendarDay, timeZone: string): number {
+  const date = new UTCDate(day);
+  return new TZDate(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    timeZone,
+  ).getTime();
+}
+
+/** From midnight to midnight in timeZone, so a day can last 23 or 25 hours. */
+export function getRangeWindow(
+  { firstDay, lastDay }: CalendarRange,
+  timeZone: string,
+): TimeWindow {
+  return {
+    startTs: getDayStartTs(firstDay, timeZone),
+    endTs: getDayStartTs(addCalendarDays(lastDay, 1), timeZone),
+  };
+}

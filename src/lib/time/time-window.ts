@@ -1,0 +1,11 @@
+/** Epoch milliseconds; both ends are inclusive. */
+export type TimeWindow = { startTs: number; endTs: number };
+
+export const UNBOUNDED_WINDOW: TimeWindow = {
+  startTs: 0,
+  endTs: Date.UTC(9999, 0),
+};
+
+export function doWindowsOverlap(a: TimeWindow, b: TimeWindow): boolean {
+  return a.startTs <= b.endTs && b.startTs <= a.endTs;
+}

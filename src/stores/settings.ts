@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { DEFAULT_STAY_THRESHOLDS } from '@/lib/stays/stay';
+import type { KeyValueStorage } from '@/services/services';
+
+import { loadPersistedStore, type PersistedStore } from './persisted-store';
+
+export const STAY_RADIUS_RANGE_M = { min: 25, max: 500 };
+export const STAY_MINUTES_RANGE = { min: 1, max: 120 };
+
+const serverUrlSchema = z.string().nullable().catch(null);
+
+export const settingsSchema = z.object({
+  samplingMode: z
+    .enum(['batterySaver', 'balanced', 'precise'])
+    .catch('balanced'),
+  stayRadiusM: z
+    .int()
+    .min(STAY_RADIUS_RANGE_M.min)
+    .max(STAY_RADIUS_RANGE_M.max)
+    .catch(DEFAULT_STAY_THRESHOLDS.radiusM),
+  stayMinMinutes: z
+    .int()
+    .min(STAY_MINUTES_RANGE.min)
+    .max(STAY_MINUTES_RANGE.max)
+    .catch(DEFAULT_STAY_THRESHOLDS.minMinutes),
+  units: z.enum(['km', 'mi']).catch('km'),
+  mapLayer: z.enum(['standard', 'satellite']).catch('standard'),
+  travelMode: z.enum(['driving', 'walking']).catch('driving'),
+  isSpeedColorEnabled: z.boolean().catch(false),
+  isRecording: z.boolean().catch(false),
+  isOnboardingDone: z.boolean().catch(false),
+  lastBackupTs: z.int().nullable().catch(null),
+  addressServerUrl: serverUrlSchema,
+  nearbyServerUrl: serverUrlSchema,
+  imageryServerUrl: serverUrlSchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingsStore = PersistedStore<Settings>;
+
+export function loadSettingsStore(storage: KeyValueStorage) {
+  return loadPersistedStore(storage, 'settings', settingsSchema);
+}
