@@ -15,3 +15,13 @@ export function measureDistanceM(from: Coordinates, to: Coordinates): number {
   const halfChord = haversine < 1 ? Math.sqrt(haversine) : 1;
   return 2 * MEAN_EARTH_RADIUS_M * Math.asin(halfChord);
 }
+
+/** Copies of points with their distance from origin, nearest first. */
+export function sortByDistance<Point extends Coordinates>(
+  points: Point[],
+  origin: Coordinates,
+): (Point & { distanceM: number })[] {
+  return points
+    .map(point => ({ ...point, distanceM: measureDistanceM(origin, point) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
+}

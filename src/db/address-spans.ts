@@ -1,0 +1,131 @@
+import { type AddressSpan, findStayAddress } from '@/lib/stays/address-span';
+import { foldText } from '@/lib/text';
+import type { TimeWindow } from '@/lib/time/time-window';
+
+import { insertRows } from './bulk-insert';
+import type { SqlSession, SqlTransaction } from './database';
+import { readOverlappingStays, selectStays } from './stays';
+
+/** The spans that share more than an instant with window, oldest first. */
+export async function readAddressSpans(
+  session: SqlSession,
+  window: TimeWindow,
+): Promise<AddressSpan[]> {
+  const rows = await session.execute(
+    `SELECT start_ts, end_ts, lat, lon, address, import_id FROM address_spans
+     WHERE start_ts >= coalesce((SELECT max(start_ts) FROM address_spans WHERE start_ts <= ?), 0)
+       AND start_ts < ? AND end_ts > ?
+     ORDER BY start_ts`,
+    [window.startTs, window.endTs, window.startTs],
+  );
+  return rows.map(
+    ([startTs, endTs, lat, lon, address, importId]) =>
+      ({ startTs, endTs, lat, lon, address, importId }) as AddressSpan,
+  );
+}
+
+/** spans must not overlap stored spans. Call assignStayAddresses afterwards. */
+export function insertAddressSpans(
+  transaction: SqlTransaction,
+  spans: AddressSpan[],
+) {
+  return insertRows(
+    transaction,
+    'INSERT INTO address_spans (start_ts, end_ts, lat, lon, address, import_id)',
+    spans
+      .filter(span => span.endTs > span.startTs)
+      .map(span => [
+        span.startTs,
+        span.endTs,
+        span.lat,
+        span.lon,
+        span.address,
+        span.importId,
+      ]),
+  );
+}
+
+/** Removes window from the spans, keeping their parts before and after it. */
+export async function cutAddressSpans(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+) {
+  const spans = await readAddressSpans(transaction, window);
+  const firstSpan = spans[0];
+  const lastSpan = spans.at(-1);
+  if (!firstSpan || !lastSpan) {
+    return;
+  }
+  await transaction.execute(
+    'DELETE FROM address_spans WHERE start_ts BETWEEN ? AND ?',
+    [firstSpan.startTs, lastSpan.startTs],
+  );
+  await insertAddressSpans(transaction, [
+    { ...firstSpan, endTs: window.startTs },
+    { ...lastSpan, startTs: window.endTs },
+  ]);
+}
+
+/** Sets the address of each stay that overlaps window from the stored spans. */
+export async function assignStayAddresses(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+) {
+  for (const stay of await readOverlappingStays(transaction, window)) {
+    const spans = await readAddressSpans(transaction, stay);
+    const address = findStayAddress(stay, spans);
+    if (address !== stay.address) {
+      await transaction.execute(
+        'UPDATE stays SET address = ?, folded_address = ? WHERE start_ts = ?',
+        [address, address && foldText(address), stay.startTs],
+      );
+      transaction.publishChange({ topic: 'stays', window: stay });
+    }
+  }
+}
+
+/** Stores span in place of whatever it overlaps, and updates the stays in its time. */
+export async function saveAddressSpan(
+  transaction: SqlTransaction,
+  span: AddressSpan,
+) {
+  await cutAddressSpans(transaction, span);
+  await insertAddressSpans(transaction, [span]);
+  await assignStayAddresses(transaction, span);
+}
+
+/** Deletes importId's spans that start in window, and returns their times. */
+export async function deleteImportedAddressSpans(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+  importId: number,
+): Promise<TimeWindow[]> {
+  const rows = await transaction.execute(
+    `DELETE FROM address_spans WHERE start_ts BETWEEN ? AND ? AND import_id = ?
+     RETURNING start_ts, end_ts`,
+    [window.startTs, window.endTs, importId],
+  );
+  return rows.map(([startTs, endTs]) => ({ startTs, endTs }) as TimeWindow);
+}
+
+export async function fillMissingStayAddresses(
+  transaction: SqlTransaction,
+  addressKey: string,
+  address: string,
+) {
+  const stays = await selectStays(
+    transaction,
+    'INDEXED BY stays_address_key WHERE address_key = ? AND address IS NULL',
+    [addressKey],
+  );
+  for (const { startTs, endTs, lat, lon } of stays) {
+    await saveAddressSpan(transaction, {
+      startTs,
+      endTs,
+      lat,
+      lon,
+      address,
+      importId: null,
+    });
+  }
+}

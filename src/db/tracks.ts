@@ -1,0 +1,140 @@
+// A window is the raw fixes of its first and last hour plus the summaries between them.
+import type { TimeWindow } from '@/lib/time/time-window';
+import type { Fix } from '@/lib/tracks/fix';
+import { getHourEndTs, getHourStartTs } from '@/lib/tracks/hour-summary';
+import {
+  detachFirstVertex,
+  joinTrackParts,
+  splitIntoSegments,
+} from '@/lib/tracks/segments';
+import {
+  limitVertexCount,
+  LINE_TOLERANCES_M,
+  type LineDetail,
+  simplifySegments,
+} from '@/lib/tracks/simplification';
+import { sumSteps } from '@/lib/tracks/step';
+import type { Track, TrackSegment, TrackTotals } from '@/lib/tracks/track';
+
+import type { SqlSession } from './database';
+import { readFirstOverlappingFix, readFixAtOrBefore, readFixes } from './fixes';
+import { readHourLines, sumHourSummaries } from './hour-summaries';
+
+/** The map draws each vertex twice, for the line and its casing. */
+const MAX_TRACK_VERTEX_COUNT = 2500;
+
+const EMPTY_TOTALS: TrackTotals = {
+  fixCount: 0,
+  distanceMm: 0,
+  movingMs: 0,
+  elapsedMs: 0,
+  extent: null,
+};
+
+type WindowParts = NonNullable<Awaited<ReturnType<typeof readWindowParts>>>;
+
+/** The fixes of the hour that contains lastTs, up to it, after the one that precedes them. */
+async function readTailFixes(session: SqlSession, lastTs: number) {
+  const hourTs = getHourStartTs(lastTs);
+  const precedingFix = await readFixAtOrBefore(session, hourTs - 1);
+  const startTs = precedingFix?.arrivedTs ?? hourTs;
+  return readFixes(session, { startTs, endTs: lastTs });
+}
+
+async function readWindowParts(session: SqlSession, window: TimeWindow) {
+  const firstFix = await readFirstOverlappingFix(session, window);
+  const lastFix = await readFixAtOrBefore(session, window.endTs);
+  if (!firstFix || !lastFix) {
+    return null;
+  }
+  const headEndTs = getHourEndTs(firstFix.arrivedTs);
+  const innerHours = {
+    startTs: headEndTs + 1,
+    endTs: getHourStartTs(lastFix.arrivedTs) - 1,
+  };
+  return {
+    arrivals: { startTs: firstFix.arrivedTs, endTs: lastFix.arrivedTs },
+    extent: {
+      startTs: Math.max(firstFix.arrivedTs, window.startTs),
+      endTs: Math.min(lastFix.timestamp, window.endTs),
+    },
+    headFixes: await readFixes(session, {
+      startTs: firstFix.arrivedTs,
+      endTs: Math.min(headEndTs, lastFix.arrivedTs),
+    }),
+    tailFixes:
+      lastFix.arrivedTs > headEndTs
+        ? await readTailFixes(session, lastFix.arrivedTs)
+        : [],
+    innerHours,
+    innerSums: await sumHourSummaries(session, innerHours),
+  };
+}
+
+function sumWindowParts(parts: WindowParts): TrackTotals {
+  const { headFixes, tailFixes, innerSums, extent } = parts;
+  const head = sumSteps(headFixes);
+  const tail = sumSteps(tailFixes);
+  return {
+    fixCount:
+      headFixes.length + innerSums.fixCount + Math.max(tailFixes.length - 1, 0),
+    distanceMm: head.distanceMm + innerSums.distanceMm + tail.distanceMm,
+    movingMs: head.movingMs + innerSums.movingMs + tail.movingMs,
+    elapsedMs: extent.endTs - extent.startTs,
+    extent,
+  };
+}
+
+function chooseLineDetail(
+  { innerSums }: WindowParts,
+  maxVertexCount: number,
+): LineDetail {
+  if (innerSums.fineVertexCount <= maxVertexCount) {
+    return 'fine';
+  }
+  return innerSums.mediumVertexCount <= maxVertexCount ? 'medium' : 'coarse';
+}
+
+async function readSimplifiedSegments(
+  session: SqlSession,
+  parts: WindowParts,
+  maxVertexCount: number,
+): Promise<TrackSegment[]> {
+  const detail = chooseLineDetail(parts, maxVertexCount);
+  const toleranceM = LINE_TOLERANCES_M[detail];
+  const simplifyFixes = (fixes: Fix[]) =>
+    simplifySegments(splitIntoSegments(fixes), toleranceM);
+  const segments = joinTrackParts([
+    { isContinuation: false, segments: simplifyFixes(parts.headFixes) },
+    ...(await readHourLines(session, parts.innerHours, detail)),
+    detachFirstVertex(simplifyFixes(parts.tailFixes)),
+  ]);
+  return limitVertexCount(segments, maxVertexCount, toleranceM);
+}
+
+/** Counts each step whose two ends lie in window. */
+export async function measureWindow(
+  session: SqlSession,
+  window: TimeWindow,
+): Promise<TrackTotals> {
+  const parts = await readWindowParts(session, window);
+  return parts ? sumWindowParts(parts) : EMPTY_TOTALS;
+}
+
+/** The window's exact totals, and its line in as much detail as maxVertexCount allows. */
+export async function readTrack(
+  session: SqlSession,
+  window: TimeWindow,
+  maxVertexCount = MAX_TRACK_VERTEX_COUNT,
+): Promise<Track> {
+  const parts = await readWindowParts(session, window);
+  if (!parts) {
+    return { totals: EMPTY_TOTALS, segments: [] };
+  }
+  const totals = sumWindowParts(parts);
+  const segments =
+    totals.fixCount <= maxVertexCount
+      ? splitIntoSegments(await readFixes(session, parts.arrivals))
+      : await readSimplifiedSegments(session, parts, maxVertexCount);
+  return { totals, segments };
+}

@@ -1,0 +1,115 @@
+import type { AddressSpan } from '@/lib/stays/address-span';
+import { DAY_MS } from '@/lib/time/durations';
+
+import {
+  clipFixAfter,
+  listCoveredWindows,
+  listUncoveredParts,
+} from './coverage';
+import type { IncomingFix, StoredFix } from './fix';
+import {
+  createOutcomeCounts,
+  filterFix,
+  type FilterState,
+  type FixFilter,
+  type FixOutcome,
+  type OutcomeCounts,
+} from './fix-filter';
+
+const MIN_FIX_TS = Date.UTC(2000, 0);
+
+export function isPlausibleFixTime(timestamp: number, nowTs: number): boolean {
+  return timestamp >= MIN_FIX_TS && timestamp <= nowTs + DAY_MS;
+}
+
+export type MergeResult = {
+  /** New and extended fixes, in time order. */
+  changedFixes: StoredFix[];
+  /** The addresses of the visits that were added. */
+  addressSpans: AddressSpan[];
+  state: FilterState;
+  counts: OutcomeCounts;
+};
+
+/** Drops the pending mark and held fixes that a kept fix has superseded. */
+function getRemainingState(filter: FixFilter): FilterState {
+  const { pendingMark, heldFixes, previousFix } = filter;
+  const previousTs = previousFix?.timestamp ?? 0;
+  return {
+    pendingMark:
+      pendingMark && pendingMark.afterTs >= previousTs ? pendingMark : null,
+    heldFixes: heldFixes.filter(fix => fix.timestamp > previousTs),
+  };
+}
+
+/**
+ * Merges incomingFixes into storedFixes. Both are in time order, and storedFixes
+ * reaches from the fix before the batch to the fix after it. A stored fix that
+ * is extended is mutated.
+ */
+export function mergeIncomingFixes(
+  incomingFixes: IncomingFix[],
+  storedFixes: StoredFix[],
+  state: FilterState,
+  importId: number | null,
+): MergeResult {
+  const filter: FixFilter = {
+    pendingMark: state.pendingMark,
+    heldFixes: state.heldFixes,
+    importId,
+    previousFix: null,
+    changedFixes: [],
+    counts: createOutcomeCounts(),
+  };
+  const addressSpans: AddressSpan[] = [];
+  const windows = listCoveredWindows(storedFixes, importId);
+  let windowIndex = 0;
+  let storedIndex = 0;
+
+  function mergeUncoveredFix(uncoveredFix: IncomingFix): FixOutcome {
+    while (
+      storedIndex < storedFixes.length &&
+      storedFixes[storedIndex]!.arrivedTs <= uncoveredFix.arrivedTs
+    ) {
+      filter.previousFix = storedFixes[storedIndex++]!;
+    }
+    const { previousFix } = filter;
+    const fix =
+      previousFix && uncoveredFix.arrivedTs <= previousFix.timestamp
+        ? clipFixAfter(uncoveredFix, previousFix)
+        : uncoveredFix;
+    if (fix === null) {
+      return 'covered';
+    }
+    const outcome = filterFix(filter, fix);
+    if (fix.address && outcome === 'added') {
+      const { arrivedTs: startTs, timestamp: endTs, lat, lon, address } = fix;
+      addressSpans.push({ startTs, endTs, lat, lon, address, importId });
+    }
+    return outcome;
+  }
+
+  for (const fix of incomingFixes) {
+    while (
+      windowIndex < windows.length &&
+      windows[windowIndex]!.endTs < fix.arrivedTs
+    ) {
+      windowIndex++;
+    }
+    if (windowIndex === windows.length) {
+      filter.counts[mergeUncoveredFix(fix)]++;
+    } else {
+      const parts = listUncoveredParts(fix, windows, windowIndex);
+      const outcomes = parts.map(mergeUncoveredFix);
+      filter.counts[outcomes.at(-1) ?? 'covered']++;
+    }
+  }
+
+  const { changedFixes, counts } = filter;
+  return {
+    changedFixes,
+    addressSpans,
+    counts,
+    state: getRemainingState(filter),
+  };
+}
