@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { NumberRange } from '@/lib/numbers';
 import type { KeyValueStorage } from '@/services/services';
 
 export type PersistedStore<State> = Omit<StoreApi<State>, 'setState'> & {
@@ -9,6 +10,10 @@ export type PersistedStore<State> = Omit<StoreApi<State>, 'setState'> & {
   updateState(changes: Partial<State>): Promise<void>;
   resetState(): Promise<void>;
 };
+
+export function createIntegerSchema(range: NumberRange, defaultValue: number) {
+  return z.int().min(range.min).max(range.max).catch(defaultValue);
+}
 
 function parseStoredState<State>(json: string | null, schema: ZodType<State>) {
   try {

@@ -1,29 +1,36 @@
 import { z } from 'zod';
 
 import { DEFAULT_STAY_THRESHOLDS } from '@/lib/stays/stay';
+import { validateServerUrl } from '@/services/http/server-url';
 import type { KeyValueStorage } from '@/services/services';
 
-import { loadPersistedStore, type PersistedStore } from './persisted-store';
+import {
+  createIntegerSchema,
+  loadPersistedStore,
+  type PersistedStore,
+} from './persisted-store';
 
 export const STAY_RADIUS_RANGE_M = { min: 25, max: 500 };
 export const STAY_MINUTES_RANGE = { min: 1, max: 120 };
 
-const serverUrlSchema = z.string().nullable().catch(null);
+const serverUrlSchema = z
+  .string()
+  .refine(url => validateServerUrl(url) === null)
+  .nullable()
+  .catch(null);
 
 export const settingsSchema = z.object({
   samplingMode: z
     .enum(['batterySaver', 'balanced', 'precise'])
     .catch('balanced'),
-  stayRadiusM: z
-    .int()
-    .min(STAY_RADIUS_RANGE_M.min)
-    .max(STAY_RADIUS_RANGE_M.max)
-    .catch(DEFAULT_STAY_THRESHOLDS.radiusM),
-  stayMinMinutes: z
-    .int()
-    .min(STAY_MINUTES_RANGE.min)
-    .max(STAY_MINUTES_RANGE.max)
-    .catch(DEFAULT_STAY_THRESHOLDS.minMinutes),
+  stayRadiusM: createIntegerSchema(
+    STAY_RADIUS_RANGE_M,
+    DEFAULT_STAY_THRESHOLDS.radiusM,
+  ),
+  stayMinMinutes: createIntegerSchema(
+    STAY_MINUTES_RANGE,
+    DEFAULT_STAY_THRESHOLDS.minMinutes,
+  ),
   units: z.enum(['km', 'mi']).catch('km'),
   mapLayer: z.enum(['standard', 'satellite']).catch('standard'),
   travelMode: z.enum(['driving', 'walking']).catch('driving'),

@@ -1,0 +1,49 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import type { ProgressListener } from '@/lib/progress';
+
+export type JobKind =
+  'rebuild' | 'delete' | 'read' | 'merge' | 'undo' | 'export';
+
+export type JobControls = { signal: AbortSignal; onProgress: ProgressListener };
+
+export type JobRunner = ReturnType<typeof createJobRunner>;
+
+/** Runs long jobs one at a time, with progress that outlives the screen that started them. */
+export function createJobRunner() {
+  const mutex = new Mutex();
+  const state = createStore<{ kind: JobKind | null; percent: number }>(() => ({
+    kind: null,
+    percent: 0,
+  }));
+  let controller = new AbortController();
+
+  function onProgress(fraction: number) {
+    const percent = Math.floor(fraction * 100);
+    if (percent !== state.getState().percent) {
+      state.setState({ percent });
+    }
+  }
+
+  return {
+    state,
+
+    runJob<Result>(
+      kind: JobKind,
+      job: (controls: JobControls) => Promise<Result>,
+    ) {
+      return mutex.runExclusive(async () => {
+        controller = new AbortController();
+        state.setState({ kind, percent: 0 });
+        try {
+          return await job({ signal: controller.signal, onProgress });
+        } finally {
+          state.setState({ kind: null });
+        }
+      });
+    },
+
+    cancelJob: () => controller.abort(),
+  };
+}

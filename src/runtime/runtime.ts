@@ -1,0 +1,61 @@
+import { openAppDatabase } from '@/db/database';
+import type { HistoryContext } from '@/location/history-context';
+import { createRecorder } from '@/location/recorder/recorder';
+import { createAddressResolver } from '@/lookups/address-resolver';
+import { createLookupClient } from '@/lookups/lookup-client';
+import type { Services } from '@/services/services';
+import { loadSettingsStore } from '@/stores/settings';
+import { loadStayFilterStore } from '@/stores/stay-filter';
+
+import { createJobRunner } from './job-runner';
+
+/** The app without its screens. */
+export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
+
+async function createRuntime(services: Services) {
+  const { clock, keyValueStorage, positionSource, isForeground } = services;
+  const settings = await loadSettingsStore(keyValueStorage);
+  const stayFilter = await loadStayFilterStore(keyValueStorage);
+  const database = await openAppDatabase(
+    await services.databaseFile.openConnection(),
+  );
+  const history: HistoryContext = {
+    database,
+    clock,
+    getStayThresholds() {
+      const { stayRadiusM, stayMinMinutes } = settings.getState();
+      return { radiusM: stayRadiusM, minMinutes: stayMinMinutes };
+    },
+  };
+  const lookups = createLookupClient(services, settings);
+
+  return {
+    services,
+    settings,
+    stayFilter,
+    database,
+    history,
+    lookups,
+    addresses: createAddressResolver(database, clock, lookups),
+    recorder: createRecorder({
+      history,
+      settings,
+      positionSource,
+      isForeground,
+    }),
+    jobs: createJobRunner(),
+  };
+}
+
+const runtimesByServices = new WeakMap<Services, Promise<Runtime>>();
+
+/** Android can run the headless task and the screens in one process; they must share one connection. */
+export function openRuntime(services: Services): Promise<Runtime> {
+  let runtime = runtimesByServices.get(services);
+  if (!runtime) {
+    runtime = createRuntime(services);
+    runtimesByServices.set(services, runtime);
+    runtime.catch(() => runtimesByServices.delete(services));
+  }
+  return runtime;
+}
