@@ -1,0 +1,49 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createMapDriver, type MapDriver } from './map-driver';
+import {
+  createSimulatorDriver,
+  type SimulatorDriver,
+} from './simulator-driver';
+
+export { expect };
+
+type Fixtures = {
+  /** Console errors and warnings, page errors and external requests. Any entry fails the flow. */
+  browserProblems: string[];
+  simulator: SimulatorDriver;
+  map: MapDriver;
+};
+
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
+
+function isExternalUrl({ hostname }: URL) {
+  return hostname !== '' && !LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  browserProblems: [
+    async ({ context }, provide) => {
+      const problems: string[] = [];
+      context.on('console', message => {
+        if (['error', 'warning'].includes(message.type())) {
+          problems.push(`Console ${message.type()}: ${message.text()}`);
+        }
+      });
+      context.on('weberror', webError => {
+        problems.push(`Page error: ${webError.error().stack}`);
+      });
+      await context.route(isExternalUrl, route => {
+        problems.push(`External request: ${route.request().url()}`);
+        return route.abort();
+      });
+
+      await provide(problems);
+
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
+  simulator: ({ page }, provide) => provide(createSimulatorDriver(page)),
+  map: ({ page }, provide) => provide(createMapDriver(page)),
+});
