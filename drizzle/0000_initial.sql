@@ -48,9 +48,9 @@ CREATE TABLE `hour_summaries` (
 CREATE TABLE `imports` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,
-	`start_ts` integer NOT NULL,
-	`end_ts` integer NOT NULL,
 	`created_at` integer NOT NULL,
+	`source_windows` text NOT NULL,
+	`setting_changes` text NOT NULL,
 	`report` text
 );
 --> statement-breakpoint
@@ -84,10 +84,13 @@ CREATE TABLE `saved_routes` (
 );
 --> statement-breakpoint
 CREATE TABLE `staged_fixes` (
-	`sort_key` integer PRIMARY KEY NOT NULL,
-	`record` text NOT NULL
+	`id` integer PRIMARY KEY NOT NULL,
+	`source_index` integer NOT NULL,
+	`hour_ts` integer NOT NULL,
+	`fixes` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `staged_fixes_hour` ON `staged_fixes` (`source_index`,`hour_ts`);--> statement-breakpoint
 CREATE TABLE `stays` (
 	`start_ts` integer PRIMARY KEY NOT NULL,
 	`end_ts` integer NOT NULL,

@@ -7,6 +7,9 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
+import type { ImportReport, SettingChange } from '@/lib/import-report';
+import type { TimeWindow } from '@/lib/time/time-window';
+
 const unitVectorColumns = {
   unitX: real('unit_x').notNull(),
   unitY: real('unit_y').notNull(),
@@ -123,25 +126,36 @@ export const savedRoutes = sqliteTable('saved_routes', {
   importId: integer('import_id'),
 });
 
+/** At most one import, the newest, has a status other than `complete`. */
 export const imports = sqliteTable('imports', {
+  /** Rows added from the source at index i have an import_id of id + i. */
   id: integer('id').primaryKey(),
-  /** An import that is not `complete` at launch is undone. */
   status: text('status', {
-    enum: ['merging', 'complete', 'undoing'],
+    enum: ['staging', 'staged', 'merging', 'complete', 'undoing'],
   }).notNull(),
-  startTs: integer('start_ts').notNull(),
-  endTs: integer('end_ts').notNull(),
   createdAt: integer('created_at').notNull(),
-  /** What was added and skipped, as JSON. */
-  report: text('report'),
+  /** The time that each source covers; null for a source with no timed record. */
+  sourceWindows: text('source_windows', { mode: 'json' })
+    .$type<(TimeWindow | null)[]>()
+    .notNull(),
+  settingChanges: text('setting_changes', { mode: 'json' })
+    .$type<SettingChange[]>()
+    .notNull(),
+  report: text('report', { mode: 'json' }).$type<ImportReport>(),
 });
 
-/** Records of the files being imported. Empty between imports. */
-export const stagedFixes = sqliteTable('staged_fixes', {
-  /** Orders records by time, so the table needs no index. */
-  sortKey: integer('sort_key').primaryKey(),
-  record: text('record').notNull(),
-});
+/** A bucket sort of the fixes being imported, by hour. Empty between imports. */
+export const stagedFixes = sqliteTable(
+  'staged_fixes',
+  {
+    id: integer('id').primaryKey(),
+    sourceIndex: integer('source_index').notNull(),
+    hourTs: integer('hour_ts').notNull(),
+    /** Some of the hour's fixes, unsorted, as JSON. */
+    fixes: text('fixes').notNull(),
+  },
+  table => [index('staged_fixes_hour').on(table.sourceIndex, table.hourTs)],
+);
 
 /** JSON values that must commit in the same transaction as fixes. */
 export const engineState = sqliteTable('engine_state', {
