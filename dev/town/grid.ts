@@ -20,15 +20,19 @@ export function listIntegers(first: number, last: number): number[] {
 export function warpGridPoint([column, row]: GridPoint): TownPoint {
   const east = column - CENTER_COLUMN;
   const north = row - CENTER_ROW;
-  const meanderM =
-    140 * Math.sin(east / 2.4) * Math.exp(-(((row - RIVER_ROW) / 4.5) ** 2));
+  const rowsFromRiver = row - RIVER_ROW;
+  const meanderM = 125 * Math.exp(-((rowsFromRiver / 5) ** 2));
+  const meanderPhase = east / 2.6;
+  // Each axis has uneven block sizes, a long wave, and the river's meander. The
+  // meander's x term keeps cross streets perpendicular to the banks.
   const x =
-    BLOCK_WIDTH_M * (east + 0.2 * Math.sin(1.3 * east)) +
-    120 * Math.sin(north / 3.8 + east / 8);
+    BLOCK_WIDTH_M * (east + 0.12 * Math.sin(1.3 * east)) -
+    85 * Math.sin(north / 4.2 + east / 12) -
+    0.3 * rowsFromRiver * meanderM * Math.cos(meanderPhase);
   const y =
-    BLOCK_HEIGHT_M * (north + 0.18 * Math.sin(1.4 * north)) +
+    BLOCK_HEIGHT_M * (north + 0.1 * Math.sin(1.4 * north)) +
     130 * Math.sin(east / 6 - north / 7) +
-    meanderM;
+    meanderM * Math.sin(meanderPhase);
   return {
     x: x * Math.cos(ROTATION_RADIANS) - y * Math.sin(ROTATION_RADIANS),
     y: x * Math.sin(ROTATION_RADIANS) + y * Math.cos(ROTATION_RADIANS),

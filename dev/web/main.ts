@@ -5,6 +5,7 @@ import '@fontsource/roboto/latin-700.css';
 
 /** Matches the breakpoint in phone-frame.css and panel.css. */
 const WIDE_WINDOW_QUERY = '(min-width: 760px)';
+const FONT_WEIGHTS = [400, 500, 600, 700];
 
 const phoneElement = document.getElementById('phone')!;
 const launchUrl = new URL(location.href);
@@ -19,6 +20,10 @@ if (matchMedia(WIDE_WINDOW_QUERY).matches) {
   frame.src = launchUrl.href;
   phoneElement.append(frame);
 } else {
+  // Text that is measured or drawn on a canvas does not update when a font arrives later.
+  await Promise.all(
+    FONT_WEIGHTS.map(weight => document.fonts.load(`${weight} 1em Roboto`)),
+  );
   const { startPreview } = await import('./start-preview');
   await startPreview(phoneElement, launchUrl.searchParams);
 }

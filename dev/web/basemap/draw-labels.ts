@@ -51,8 +51,8 @@ type Label = {
   angleRadians?: number;
 };
 
-/** A street has four vertices a block, so this puts a label mid-block in every fifth block. */
-const STREET_LABEL_SPACING = { interval: 20, offset: 6 };
+/** In vertices, of which a block has four. */
+const STREET_LABEL_INTERVAL = 24;
 const LABEL_PADDING_PX = 9;
 const MAX_LABEL_WIDTH_PX = 160;
 
@@ -60,12 +60,15 @@ function computeUprightAngle(from: TownPoint, to: TownPoint) {
   return -Math.atan((to.y - from.y) / (to.x - from.x));
 }
 
-function listStreetLabels(kind: StreetKind, style: Label['style']): Label[] {
-  const { interval, offset } = STREET_LABEL_SPACING;
+function listStreetLabels(
+  kind: StreetKind,
+  style: Label['style'],
+  vertexOffsets: number[],
+): Label[] {
   return STREETS.filter(street => street.kind === kind).flatMap(
     ({ name, points }) =>
       points.flatMap((point, index) =>
-        index % interval === offset
+        vertexOffsets.includes(index % STREET_LABEL_INTERVAL)
           ? {
               text: name,
               style,
@@ -103,9 +106,11 @@ const LABELS: Label[] = [
       warpGridPoint([column + 0.5, RIVER_ROW]),
     ),
   })),
-  ...listStreetLabels('main', 'mainStreet'),
-  ...listStreetLabels('riverside', 'mainStreet'),
-  ...listStreetLabels('residential', 'street'),
+  ...listStreetLabels('main', 'mainStreet', [6]),
+  ...listStreetLabels('riverside', 'mainStreet', [6]),
+  ...listStreetLabels('main', 'street', [18]),
+  ...listStreetLabels('riverside', 'street', [18]),
+  ...listStreetLabels('residential', 'street', [6, 18]),
   ...BUSINESSES.flatMap(({ name, point }): Label[] =>
     name ? [{ text: name, style: 'business', point }] : [],
   ),

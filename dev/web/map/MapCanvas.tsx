@@ -2,8 +2,14 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 
 import { Map as LeafletMap } from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { Appearance } from 'react-native';
 
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { MapCanvasProps } from '@/services/map';
@@ -14,6 +20,11 @@ import { PALETTES } from '../basemap/palettes';
 import { getViewport, moveCamera } from './camera';
 import { MapContext } from './map-context';
 import { addPressListeners } from './press-gestures';
+
+/** react-native-web's useColorScheme resubscribes on every render, and can miss a change. */
+function subscribeToAppearance(listener: () => void) {
+  return Appearance.addChangeListener(listener).remove;
+}
 
 function createMap(container: HTMLElement) {
   return new LeafletMap(container, {
@@ -45,7 +56,9 @@ export function MapCanvas({
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [centralLon, setCentralLon] = useState(0);
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   const style = layer === 'satellite' ? layer : colorScheme;
 
   const emitPress = useEffectEvent((position: Coordinates) =>

@@ -54,6 +54,8 @@ async function handleRequest(request: SqliteRequest): Promise<SqlValue[][]> {
       }) as SqlValue[][];
     case 'open':
       database = new pool.OpfsSAHPoolDb(DATABASE_PATH);
+      // Without shared memory, SQLite supports WAL only under an exclusive lock.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
       break;
     case 'close':
       database.close();

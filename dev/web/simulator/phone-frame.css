@@ -4,6 +4,10 @@
   --system-text: light-dark(#11181a, #f2f6f7);
 }
 
+:root:has([data-style='satellite']:not([aria-hidden='true'] *)) .status-bar {
+  color: #fff;
+}
+
 body {
   display: flex;
   height: 100dvh;
