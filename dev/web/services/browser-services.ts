@@ -49,7 +49,7 @@ export function createBrowserServices({
       openSystemSettings: async () =>
         device.setState({ notice: { title: 'Opens system settings' } }),
     },
-    copyToClipboard: text => void navigator.clipboard.writeText(text),
+    copyToClipboard: text => navigator.clipboard.writeText(text),
     triggerHaptic: () =>
       device.setState(({ hapticCount }) => ({ hapticCount: hapticCount + 1 })),
     // The browser shows no splash screen.
