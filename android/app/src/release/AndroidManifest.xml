@@ -1,0 +1,5 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+  <application>
+    <meta-data android:name="com.transistorsoft.locationmanager.license" android:value="${geolocationLicenseKey}" />
+  </application>
+</manifest>
