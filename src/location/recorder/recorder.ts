@@ -33,6 +33,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const synchronizeUnlocked = createSynchronizer(dependencies, state);
   const mutex = new Mutex();
   let queuedSynchronization: Promise<void> | null = null;
+  let pendingMeasurement: Promise<Coordinates | null> | null = null;
 
   /** Calls made while a run is waiting for the mutex share that run. */
   function synchronize() {
@@ -43,7 +44,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return queuedSynchronization;
   }
 
-  async function requestPosition() {
+  async function measurePosition() {
     await synchronize();
     if (!isPermissionGranted(state.getState())) {
       return null;
@@ -54,6 +55,14 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       state.setState({ position });
     }
     return position;
+  }
+
+  /** Concurrent calls share one measurement. */
+  function requestPosition() {
+    pendingMeasurement ??= measurePosition().finally(() => {
+      pendingMeasurement = null;
+    });
+    return pendingMeasurement;
   }
 
   // A phone at rest reports nothing, so only a fresh fix brings its stay up to now.

@@ -52,11 +52,12 @@ export function createPhonePositionSource(
   const { geolocation, platform } = libraries;
   const queue = createPositionQueue(libraries);
   /** Null in a headless task, where the library runs on its persisted config. */
-  let initialization: Promise<void> | null = null;
+  let initialization: Promise<unknown> | null = null;
   /** The densest mode until startTracking names one, so that nothing is thinned too far. */
   let samplingMode: SamplingMode = 'precise';
   let appliedConfigJson: string | null = null;
 
+  /** Returns the permissions that the config was built for. */
   async function applyConfig(method: 'ready' | 'setConfig') {
     const permissions = await readPermissions(libraries);
     const config = buildGeolocationConfig(libraries, samplingMode, permissions);
@@ -65,6 +66,7 @@ export function createPhonePositionSource(
       await geolocation[method](config);
       appliedConfigJson = configJson;
     }
+    return permissions;
   }
 
   return {
@@ -92,16 +94,17 @@ export function createPhonePositionSource(
       }
       await initialization;
       samplingMode = requestedMode;
-      await applyConfig('setConfig');
-      if ((await geolocation.getState()).enabled) {
-        return;
+      const { permission } = await applyConfig('setConfig');
+      const { enabled, isMoving } = await geolocation.getState();
+      if (!enabled) {
+        await queue.resetMotionState();
+        await geolocation.start();
       }
-      // The phone may have been anywhere while tracking was off.
-      await queue.clearRestFlag();
-      await geolocation.start();
-      // The library starts at rest and would miss the first 200 m, or with
-      // foreground permission never wake.
-      await geolocation.changePace(true);
+      // The library starts at rest, and would miss the first 200 m. With
+      // foreground permission it cannot wake from any rest by itself.
+      if (!enabled || (permission === 'foreground' && !isMoving)) {
+        await geolocation.changePace(true);
+      }
     },
 
     async stopTracking() {
@@ -147,7 +150,8 @@ export function createPhonePositionSource(
               listener();
             }
           },
-          () => listener(),
+          // Without this handler the library passes errors to the one above.
+          () => undefined,
         ),
         geolocation.onMotionChange(() => listener()),
         geolocation.onProviderChange(() => listener()),

@@ -3,6 +3,7 @@ import type {
   Location,
 } from 'react-native-background-geolocation';
 
+import { MINUTE_MS } from '@/lib/time/durations';
 import type { QueuedPosition } from '@/services/position-source';
 import type { KeyValueStorage } from '@/services/services';
 
@@ -14,15 +15,32 @@ export type QueueLibraries = {
   storage: KeyValueStorage;
 };
 
-/** Whether the last position removed from the queue was stationary. It must outlive the process. */
-const REST_STORAGE_KEY = 'was-at-rest';
+/** `starting` lasts from the start of tracking until its first current location. */
+type MotionState = 'starting' | 'moving' | 'resting';
+
+/** The MotionState after the last position removed. A rest must outlive the process. */
+const MOTION_STORAGE_KEY = 'motion-state';
+
+/** While GPS warms up, the library can record the last known location, however old. */
+function isCachedLocation(location: Location): boolean {
+  return location.age > MINUTE_MS;
+}
+
+function getNextMotionState(
+  state: MotionState,
+  location: Location,
+): MotionState {
+  // A cached location is usually a duplicate, whose mark would be lost.
+  const isStillResting = state === 'resting' && isCachedLocation(location);
+  return location.is_moving && !isStillResting ? 'moving' : 'resting';
+}
 
 /** The library reports an unknown speed or accuracy as -1, or omits it. */
 function parseMeasurement(value: number | undefined): number | null {
   return value === undefined || value < 0 ? null : value;
 }
 
-function parseLocation(location: Location, wasAtRest: boolean): QueuedPosition {
+function parseLocation(location: Location, state: MotionState): QueuedPosition {
   const { latitude, longitude, accuracy, speed, altitude } = location.coords;
   return {
     id: location.uuid,
@@ -32,45 +50,48 @@ function parseLocation(location: Location, wasAtRest: boolean): QueuedPosition {
     accuracyM: parseMeasurement(accuracy),
     speedMps: parseMeasurement(speed),
     altitudeM: altitude ?? null,
-    mark: wasAtRest ? 'rest' : null,
+    mark: state === 'resting' ? 'rest' : null,
   };
 }
 
 /** The library's persistent queue, with the first position after each rest marked. */
 export function createPositionQueue({ geolocation, storage }: QueueLibraries) {
-  /** The stationary positions of the batch last read. */
-  const stationaryIds = new Set<string>();
+  /** The state after each position of the batch last read. */
+  const statesById = new Map<string, MotionState>();
   let lastRemovedTs = 0;
 
-  async function readRestFlag() {
-    return (await storage.getItem(REST_STORAGE_KEY)) === 'true';
+  async function readMotionState(): Promise<MotionState> {
+    const state = await storage.getItem(MOTION_STORAGE_KEY);
+    return state === 'moving' || state === 'resting' ? state : 'starting';
   }
 
-  async function writeRestFlag(wasAtRest: boolean) {
-    if (wasAtRest !== (await readRestFlag())) {
-      await storage.setItem(REST_STORAGE_KEY, String(wasAtRest));
+  async function writeMotionState(state: MotionState) {
+    if (state !== (await readMotionState())) {
+      await storage.setItem(MOTION_STORAGE_KEY, state);
     }
   }
 
-  /** Destroys samples, and moving locations less than minIntervalMs after the previous one. */
-  async function thinLocations(locations: Location[], minIntervalMs: number) {
+  /** Destroys the locations that it does not return. */
+  async function selectPositions(locations: Location[], minIntervalMs: number) {
     const positions: QueuedPosition[] = [];
-    let wasAtRest = await readRestFlag();
+    let state = await readMotionState();
     let previousTs = lastRemovedTs;
     for (const location of locations) {
-      const position = parseLocation(location, wasAtRest);
+      const position = parseLocation(location, state);
       const isTooSoon =
+        state === 'moving' &&
+        location.is_moving &&
         Math.abs(position.timestamp - previousTs) < minIntervalMs;
-      if (location.sample || (isTooSoon && location.is_moving && !wasAtRest)) {
+      const predatesTracking =
+        state === 'starting' && isCachedLocation(location);
+      if (location.sample || isTooSoon || predatesTracking) {
         await geolocation.destroyLocation(location.uuid);
         continue;
       }
-      positions.push(position);
+      state = getNextMotionState(state, location);
+      statesById.set(position.id, state);
       previousTs = position.timestamp;
-      wasAtRest = !location.is_moving;
-      if (wasAtRest) {
-        stationaryIds.add(position.id);
-      }
+      positions.push(position);
     }
     return positions;
   }
@@ -79,24 +100,24 @@ export function createPositionQueue({ geolocation, storage }: QueueLibraries) {
     limit: number,
     minIntervalMs: number,
   ): Promise<QueuedPosition[]> {
-    stationaryIds.clear();
+    statesById.clear();
     // Typed as Object[] because a locationTemplate, which the app does not set, can reshape them.
     const locations = (await geolocation.getLocations({ limit })) as Location[];
     if (locations.length === 0) {
       return [];
     }
-    const positions = await thinLocations(locations, minIntervalMs);
+    const positions = await selectPositions(locations, minIntervalMs);
     return positions.length > 0 ? positions : readBatch(limit, minIntervalMs);
   }
 
   async function removeBatch(positions: QueuedPosition[]) {
     const lastPosition = positions.at(-1);
-    if (!lastPosition) {
-      return;
+    const state = lastPosition && statesById.get(lastPosition.id);
+    if (state) {
+      // Written first: a crash then repeats only committed positions, whose marks are ignored.
+      await writeMotionState(state);
+      lastRemovedTs = lastPosition.timestamp;
     }
-    // Written first: a crash then repeats only committed positions, whose marks are ignored.
-    await writeRestFlag(stationaryIds.has(lastPosition.id));
-    lastRemovedTs = lastPosition.timestamp;
     for (const { id } of positions) {
       await geolocation.destroyLocation(id);
     }
@@ -105,10 +126,10 @@ export function createPositionQueue({ geolocation, storage }: QueueLibraries) {
   return {
     readBatch,
     removeBatch,
-    clearRestFlag: () => writeRestFlag(false),
+    resetMotionState: () => writeMotionState('starting'),
     async removeAll() {
       await geolocation.destroyLocations();
-      await writeRestFlag(false);
+      await writeMotionState('starting');
     },
   };
 }
