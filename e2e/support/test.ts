@@ -1,4 +1,8 @@
-import { test as baseTest, expect } from '@playwright/test';
+import {
+  test as baseTest,
+  type ConsoleMessage,
+  expect,
+} from '@playwright/test';
 
 import { createMapDriver, type MapDriver } from './map-driver';
 import {
@@ -17,6 +21,16 @@ type Fixtures = {
 
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
+/** Reanimated announces the reduced-motion setting, which the config enables for speed. */
+const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
+
+function isProblemMessage(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !message.text().startsWith(REDUCED_MOTION_NOTICE)
+  );
+}
+
 function isExternalUrl({ hostname }: URL) {
   return hostname !== '' && !LOOPBACK_HOSTNAMES.includes(hostname);
 }
@@ -26,7 +40,7 @@ export const test = baseTest.extend<Fixtures>({
     async ({ context }, provide) => {
       const problems: string[] = [];
       context.on('console', message => {
-        if (['error', 'warning'].includes(message.type())) {
+        if (isProblemMessage(message)) {
           problems.push(`Console ${message.type()}: ${message.text()}`);
         }
       });
