@@ -54,8 +54,7 @@ export async function readPermissions(
     await geolocation.getProviderState();
 
   if (!enabled || (status !== Always && status !== WhenInUse)) {
-    const permission =
-      enabled && status === NotDetermined ? 'undetermined' : 'denied';
+    const permission = status === NotDetermined ? 'undetermined' : 'denied';
     return { permission, isPrecise: true, canUseMotion: false };
   }
   // On Android the library reports full accuracy whatever the owner granted.
