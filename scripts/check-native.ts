@@ -105,6 +105,8 @@ function checkBytecode(platform: PhonePlatform, bundlePath: string) {
   runCommand(hermescPath, [
     '-emit-binary',
     '-O',
+    // As in the release builds: moves debug information out of the bytecode.
+    '-output-source-map',
     '-w',
     `-out=${bytecodePath}`,
     bundlePath,
