@@ -5,7 +5,13 @@ const sourceDirectory = path.join(__dirname, 'src');
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
   plugins: [
-    ['module-resolver', { alias: { '@': sourceDirectory } }],
+    [
+      'module-resolver',
+      {
+        alias: { '@': sourceDirectory },
+        extensions: ['.js', '.ts', '.tsx', '.json'],
+      },
+    ],
     // zod uses `export * as`, which React Native's preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
   ],

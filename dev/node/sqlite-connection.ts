@@ -7,28 +7,21 @@ const MAX_CACHED_STATEMENTS = 1000;
 /** SQLite under Node, for tests, benchmarks and the replay command. */
 export function openNodeConnection(filePath = ':memory:'): SqlConnection {
   const database = new LibsqlDatabase(filePath);
-  const runnersBySql = new Map<string, (params: SqlValue[]) => SqlValue[][]>();
+  const statementsBySql = new Map<string, LibsqlDatabase.Statement>();
 
-  function prepareRunner(sql: string) {
+  function prepareStatement(sql: string) {
     const statement = database.prepare(sql);
-    if (statement.columns().length > 0) {
-      statement.raw(true);
-      return (params: SqlValue[]) => statement.all(params) as SqlValue[][];
-    }
-    return (params: SqlValue[]) => {
-      statement.run(params);
-      return [];
-    };
+    return statement.columns().length > 0 ? statement.raw(true) : statement;
   }
 
   return {
     async execute(sql, params = []) {
-      if (runnersBySql.size > MAX_CACHED_STATEMENTS) {
-        runnersBySql.clear();
+      if (statementsBySql.size > MAX_CACHED_STATEMENTS) {
+        statementsBySql.clear();
       }
-      const runStatement = runnersBySql.get(sql) ?? prepareRunner(sql);
-      runnersBySql.set(sql, runStatement);
-      return runStatement(params);
+      const statement = statementsBySql.get(sql) ?? prepareStatement(sql);
+      statementsBySql.set(sql, statement);
+      return statement.all(params) as SqlValue[][];
     },
     async close() {
       database.close();

@@ -8,7 +8,7 @@ export type SqlConnection = {
 
 export type DatabaseFile = {
   openConnection(): Promise<SqlConnection>;
-  /** Renames an unreadable database, so that the next connection creates a new one. */
+  /** Sets an unreadable database aside, so that the next connection creates a new one. */
   archiveFile(): Promise<void>;
   deleteArchivedFiles(): Promise<void>;
 };

@@ -3,9 +3,10 @@ import type { ZodType } from 'zod';
 export class RequestError extends Error {
   constructor(
     readonly reason: 'unreachable' | 'timeout' | 'refused' | 'malformed',
-    readonly status?: number,
+    /** 0 when there was no response. */
+    readonly status = 0,
   ) {
-    super(`Request failed: reason ${reason}, HTTP status ${status ?? 'none'}`);
+    super(`Request failed: reason ${reason}, HTTP status ${status}`);
   }
 }
 
