@@ -23,14 +23,6 @@ import { readHourLines, sumHourSummaries } from './hour-summaries';
 /** The map draws each vertex twice, for the line and its casing. */
 const MAX_TRACK_VERTEX_COUNT = 2500;
 
-const EMPTY_TOTALS: TrackTotals = {
-  fixCount: 0,
-  distanceMm: 0,
-  movingMs: 0,
-  elapsedMs: 0,
-  extent: null,
-};
-
 type WindowParts = NonNullable<Awaited<ReturnType<typeof readWindowParts>>>;
 
 /** The fixes of the hour that contains lastTs, up to it, after the one that precedes them. */
@@ -58,6 +50,10 @@ async function readWindowParts(session: SqlSession, window: TimeWindow) {
       startTs: Math.max(firstFix.arrivedTs, window.startTs),
       endTs: Math.min(lastFix.timestamp, window.endTs),
     },
+    utcOffsetsMin: {
+      startTs: firstFix.utcOffsetMin,
+      endTs: lastFix.utcOffsetMin,
+    },
     headFixes: await readFixes(session, {
       startTs: firstFix.arrivedTs,
       endTs: Math.min(headEndTs, lastFix.arrivedTs),
@@ -71,8 +67,25 @@ async function readWindowParts(session: SqlSession, window: TimeWindow) {
   };
 }
 
+/** A window with no fix takes its UTC offset from the fix before it. */
+async function readEmptyTotals(
+  session: SqlSession,
+  window: TimeWindow,
+): Promise<TrackTotals> {
+  const utcOffsetMin =
+    (await readFixAtOrBefore(session, window.startTs))?.utcOffsetMin ?? 0;
+  return {
+    fixCount: 0,
+    distanceMm: 0,
+    movingMs: 0,
+    elapsedMs: 0,
+    extent: null,
+    utcOffsetsMin: { startTs: utcOffsetMin, endTs: utcOffsetMin },
+  };
+}
+
 function sumWindowParts(parts: WindowParts): TrackTotals {
-  const { headFixes, tailFixes, innerSums, extent } = parts;
+  const { headFixes, tailFixes, innerSums, extent, utcOffsetsMin } = parts;
   const head = sumSteps(headFixes);
   const tail = sumSteps(tailFixes);
   return {
@@ -82,6 +95,7 @@ function sumWindowParts(parts: WindowParts): TrackTotals {
     movingMs: head.movingMs + innerSums.movingMs + tail.movingMs,
     elapsedMs: extent.endTs - extent.startTs,
     extent,
+    utcOffsetsMin,
   };
 }
 
@@ -118,7 +132,7 @@ export async function measureWindow(
   window: TimeWindow,
 ): Promise<TrackTotals> {
   const parts = await readWindowParts(session, window);
-  return parts ? sumWindowParts(parts) : EMPTY_TOTALS;
+  return parts ? sumWindowParts(parts) : readEmptyTotals(session, window);
 }
 
 /** The window's exact totals, and its line in as much detail as maxVertexCount allows. */
@@ -129,7 +143,7 @@ export async function readTrack(
 ): Promise<Track> {
   const parts = await readWindowParts(session, window);
   if (!parts) {
-    return { totals: EMPTY_TOTALS, segments: [] };
+    return { totals: await readEmptyTotals(session, window), segments: [] };
   }
   const totals = sumWindowParts(parts);
   const segments =

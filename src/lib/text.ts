@@ -4,8 +4,16 @@ export type NameError = 'empty' | 'tooLong';
 
 /** The form in which searchable text and search queries are compared. */
 export function foldText(text: string): string {
-  // Lower-casing picks the final sigma by position, so a prefix would not match its word.
-  return text.normalize('NFKC').toLowerCase().replaceAll('ς', 'σ');
+  return (
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      // Lower-casing picks the final sigma by position, so a prefix would not match its word.
+      .replaceAll('ς', 'σ')
+      // "18 Quay Street" must find "18, Quay Street".
+      .replace(/[\s,]+/g, ' ')
+      .trim()
+  );
 }
 
 /** Validates a route or place name: 1 to 60 code points after trimming. */

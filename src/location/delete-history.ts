@@ -22,7 +22,7 @@ import { readBatchWindow, updateDerivedData } from './derive-history';
 import type { HistoryContext } from './history-context';
 
 /** Half-open: a fix at beforeTs is kept. */
-type DeletionRange = { startTs: number; beforeTs: number };
+export type DeletionRange = { startTs: number; beforeTs: number };
 
 /** Cuts a fix that straddles either end, and makes the next fix start a segment. */
 async function cutFixes(

@@ -22,7 +22,7 @@ export function createAddressResolver(
   lookups: LookupClient,
 ) {
   const rateLimiter = new Mutex();
-  let deletionCount = 0;
+  let deletionController = new AbortController();
 
   const readCache = (position: Coordinates) =>
     readCachedAddress(database, getAddressKey(position), clock.getTime());
@@ -32,7 +32,7 @@ export function createAddressResolver(
     priority: AddressPriority,
     signal?: AbortSignal,
   ) {
-    const initialDeletionCount = deletionCount;
+    const deletionSignal = deletionController.signal;
     const release = await rateLimiter.acquire(PRIORITY_LEVELS[priority]);
     let releaseDelayMs = 0;
     try {
@@ -41,13 +41,13 @@ export function createAddressResolver(
       if (cachedAddress !== null) {
         return cachedAddress;
       }
-      if (signal?.aborted || deletionCount !== initialDeletionCount) {
+      if (signal?.aborted || deletionSignal.aborted) {
         throw new Error('Address lookup was cancelled');
       }
       const reverseGeocode = lookups.getLookup('reverseGeocode');
       releaseDelayMs = MIN_REQUEST_INTERVAL_MS;
       const { address } = await reverseGeocode(position.lat, position.lon);
-      if (deletionCount === initialDeletionCount) {
+      if (!deletionSignal.aborted) {
         const entry = {
           key: getAddressKey(position),
           address,
@@ -79,9 +79,14 @@ export function createAddressResolver(
       return address;
     },
 
-    /** Keeps a lookup in flight from caching a position that is being deleted. */
-    discardPendingLookups() {
-      deletionCount++;
+    /** Keeps lookups that overlap a deletion from caching a deleted position. */
+    async suspendLookupsDuring(deleteData: () => Promise<void>) {
+      deletionController.abort();
+      try {
+        await deleteData();
+      } finally {
+        deletionController = new AbortController();
+      }
     },
   };
 }

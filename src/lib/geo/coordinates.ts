@@ -24,3 +24,15 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
 export function getAddressKey({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(4)},${lon.toFixed(4)}`;
 }
+
+/** The point at fraction of the short way from one position to another. */
+export function interpolateCoordinates(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
+}

@@ -1,8 +1,11 @@
 import { TZDate } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { formatLocalTime, getUtcOffsetMin } from './local-time';
 import type { TimeWindow } from './time-window';
@@ -51,5 +54,42 @@ export function getRangeWindow(
   return {
     startTs: getDayStartTs(firstDay, timeZone),
     endTs: getDayStartTs(addCalendarDays(lastDay, 1), timeZone),
+  };
+}
+
+export function getDayWindow(day: CalendarDay, timeZone: string): TimeWindow {
+  return getRangeWindow({ firstDay: day, lastDay: day }, timeZone);
+}
+
+export function listCalendarDays(range: CalendarRange): CalendarDay[] {
+  return Array.from({ length: countCalendarDays(range) }, (_, index) =>
+    addCalendarDays(range.firstDay, index),
+  );
+}
+
+/** The month that lies monthOffset months after the one containing day. */
+export function getMonthRange(
+  day: CalendarDay,
+  monthOffset = 0,
+): CalendarRange {
+  const date = addMonths(new UTCDate(day), monthOffset);
+  return {
+    firstDay: format(startOfMonth(date), CALENDAR_DAY_PATTERN),
+    lastDay: format(endOfMonth(date), CALENDAR_DAY_PATTERN),
+  };
+}
+
+export function createCalendarRange(a: CalendarDay, b = a): CalendarRange {
+  return a <= b ? { firstDay: a, lastDay: b } : { firstDay: b, lastDay: a };
+}
+
+/** The days that window touches in timeZone. */
+export function getWindowRange(
+  window: TimeWindow,
+  timeZone: string,
+): CalendarRange {
+  return {
+    firstDay: getCalendarDay(window.startTs, timeZone),
+    lastDay: getCalendarDay(window.endTs, timeZone),
   };
 }

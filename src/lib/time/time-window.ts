@@ -9,3 +9,10 @@ export const UNBOUNDED_WINDOW: TimeWindow = {
 export function doWindowsOverlap(a: TimeWindow, b: TimeWindow): boolean {
   return a.startTs <= b.endTs && b.startTs <= a.endTs;
 }
+
+export function clipWindow(window: TimeWindow, bounds: TimeWindow): TimeWindow {
+  return {
+    startTs: Math.max(window.startTs, bounds.startTs),
+    endTs: Math.min(window.endTs, bounds.endTs),
+  };
+}

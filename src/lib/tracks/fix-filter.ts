@@ -10,7 +10,7 @@ import {
   MIN_MOVING_SPEED_MPS,
 } from './step';
 
-const MAX_ACCURACY_M = 100;
+export const MAX_ACCURACY_M = 100;
 const COLLAPSE_DISTANCE_MM = 5000;
 const WALKING_SPEED_MPS = 1.4;
 const MAX_INFERRED_REST_MS = 3 * DAY_MS;

@@ -10,6 +10,8 @@ export type TrackTotals = {
   elapsedMs: number;
   /** From the first fix to the last, clipped to the window. Null with no fix. */
   extent: TimeWindow | null;
+  /** The offsets of the first and last fix, by the end of the window they describe. */
+  utcOffsetsMin: Record<keyof TimeWindow, number>;
 };
 
 export type TrackVertex = Coordinates & {
