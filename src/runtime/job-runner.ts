@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ProgressListener } from '@/lib/progress';
 
 export type JobKind =
-  'rebuild' | 'delete' | 'read' | 'merge' | 'undo' | 'export';
+  'recover' | 'rebuild' | 'delete' | 'read' | 'merge' | 'undo' | 'export';
 
 export type JobControls = { signal: AbortSignal; onProgress: ProgressListener };
 

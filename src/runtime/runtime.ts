@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { loadSettingsStore } from '@/stores/settings';
 import { loadStayFilterStore } from '@/stores/stay-filter';
 
+import { createImportSession } from './import-session';
 import { createJobRunner } from './job-runner';
 
 /** The app without its screens. */
@@ -28,6 +29,7 @@ async function createRuntime(services: Services) {
     },
   };
   const lookups = createLookupClient(services, settings);
+  const jobs = createJobRunner();
 
   return {
     services,
@@ -43,7 +45,13 @@ async function createRuntime(services: Services) {
       positionSource,
       isForeground,
     }),
-    jobs: createJobRunner(),
+    jobs,
+    importSession: createImportSession({
+      history,
+      settings,
+      jobs,
+      files: services.files,
+    }),
   };
 }
 
