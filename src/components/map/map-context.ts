@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+
+import type { MapComponents } from '@/services/map';
+
+export const MapComponentsContext = createContext<MapComponents | null>(null);
+
+export function useMapComponents(): MapComponents {
+  const components = use(MapComponentsContext);
+  if (!components) {
+    throw new Error(
+      'useMapComponents requires a MapComponentsContext provider',
+    );
+  }
+  return components;
+}
+
+export const MAP_Z_INDEX = {
+  dimmedLine: 1,
+  casing: 2,
+  line: 3,
+  stay: 4,
+  label: 5,
+  endpoint: 6,
+  position: 7,
+  pin: 8,
+};
