@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import {
+  BinocularsIcon,
+  MapIcon,
+  MapPinIcon,
+  NavigationIcon,
+  TagIcon,
+} from '@/components/ui/icons';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { AppText } from '@/components/ui/AppText';
+import { formatTimeSpan } from '@/i18n/format';
+import { formatDatedWindow } from '@/i18n/format-window';
+import { abbreviateSubtitle, getPlaceLabel } from '@/lib/stays/place-label';
+import type { Stay } from '@/lib/stays/stay';
+import type { CalendarDay } from '@/lib/time/calendar-day';
+
+type Props = {
+  stay: Stay;
+  today: CalendarDay;
+  onOpenDay(): void;
+  onOpenStreetView(): void;
+  onNavigate(): void;
+  onShowOnMap(): void;
+};
+
+export function StayCard({ stay, today, ...actions }: Props) {
+  const { t } = useTranslation();
+  const { title, subtitle } = getPlaceLabel(stay);
+  const utcOffsetsMin = {
+    startTs: stay.utcOffsetMin,
+    endTs: stay.utcOffsetMin,
+  };
+  return (
+    <Card testID="stay-card" className="mb-2.5 px-3.5 pt-1">
+      <ListRow
+        icon={stay.placeName ? TagIcon : MapPinIcon}
+        tone="stay"
+        title={title}
+        details={[
+          abbreviateSubtitle(subtitle),
+          formatDatedWindow(stay, utcOffsetsMin, today),
+        ]}
+        trailing={
+          <AppText
+            variant="label"
+            color={stay.status === 'open' ? 'primary' : 'foreground'}
+          >
+            {stay.status === 'open'
+              ? t('stays.ongoing')
+              : formatTimeSpan(stay.endTs - stay.startTs)}
+          </AppText>
+        }
+        accessibilityHint={t('stays.openDayHint')}
+        onPress={actions.onOpenDay}
+      />
+      <View className="mt-1 flex-row flex-wrap justify-between gap-x-1.5 border-t border-border">
+        <LinkButton
+          icon={BinocularsIcon}
+          label={t('place.streetView')}
+          onPress={actions.onOpenStreetView}
+        />
+        <LinkButton
+          icon={NavigationIcon}
+          label={t('stays.navigate')}
+          onPress={actions.onNavigate}
+        />
+        <LinkButton
+          icon={MapIcon}
+          label={t('stays.showOnMap')}
+          onPress={actions.onShowOnMap}
+        />
+      </View>
+    </Card>
+  );
+}
