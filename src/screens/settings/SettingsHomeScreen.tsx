@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ServerIcon, ShieldCheckIcon } from '@/components/ui/icons';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { PageScrollView, StackPage } from '@/components/ui/StackPage';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { JobProgress } from '@/screens/shared/JobProgress';
+import { SAMPLING_INTERVALS_S } from '@/services/position-source';
+
+import { BackupSection, StorageSection } from './DataSections';
+import { DeletionSection } from './DeletionSection';
+import { StayDetectionSection } from './StayDetectionSection';
+
+const SAMPLING_MODES = ['batterySaver', 'balanced', 'precise'] as const;
+const UNIT_SYSTEMS = ['km', 'mi'] as const;
+
+export function SettingsHomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const samplingMode = useSetting('samplingMode');
+  const units = useSetting('units');
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <StackPage title={t('settings.title')} onBack={navigation.goBack}>
+      <JobProgress className="mx-4 mb-2" />
+      <PageScrollView>
+        <RowGroup
+          title={t('settings.sampling.title')}
+          footer={t('settings.sampling.footer')}
+        >
+          {SAMPLING_MODES.map(mode => (
+            <ListRow
+              key={mode}
+              title={t(`settings.sampling.${mode}`)}
+              details={[
+                t('settings.sampling.interval', {
+                  seconds: SAMPLING_INTERVALS_S[mode],
+                }),
+              ]}
+              isChecked={mode === samplingMode}
+              onPress={() => updateSettings({ samplingMode: mode })}
+            />
+          ))}
+        </RowGroup>
+        <StayDetectionSection />
+        <RowGroup title={t('settings.units.title')}>
+          {UNIT_SYSTEMS.map(option => (
+            <ListRow
+              key={option}
+              title={t(`settings.units.${option}`)}
+              isChecked={option === units}
+              onPress={() => updateSettings({ units: option })}
+            />
+          ))}
+        </RowGroup>
+        <BackupSection />
+        <RowGroup title={t('settings.connections')}>
+          <ListRow
+            icon={ServerIcon}
+            title={t('services.title')}
+            details={[t('services.summary')]}
+            hasChevron
+            onPress={() => navigation.navigate('Services')}
+          />
+          <ListRow
+            icon={ShieldCheckIcon}
+            title={t('privacy.title')}
+            details={[t('privacy.summary')]}
+            hasChevron
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </RowGroup>
+        <StorageSection />
+        <DeletionSection />
+      </PageScrollView>
+    </StackPage>
+  );
+}
