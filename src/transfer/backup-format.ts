@@ -52,7 +52,7 @@ export const savedRouteSchema = z
   .refine(route => route.startTs <= route.endTs);
 
 export const addressSpanSchema = z
-  .object({ ...windowShape, ...coordinatesShape, address: z.string() })
+  .object({ ...windowShape, ...coordinatesShape, address: z.string().min(1) })
   .refine(span => span.startTs < span.endTs);
 
 export type BackupContents = {
@@ -83,13 +83,11 @@ export function decodeBackupFix(value: unknown): IncomingFix | null {
   const arrivedTs = parseNumber(fields[0]) ?? NaN;
   const durationMs = parseNumber(fields[1]) ?? NaN;
   const utcOffsetMin = parseNumber(fields[4]);
-  const source = fields[9];
   const isValid =
     Number.isInteger(arrivedTs) &&
     Number.isInteger(durationMs) &&
     durationMs >= 0 &&
-    isValidUtcOffset(utcOffsetMin) &&
-    (source === 'fg' || source === 'bg');
+    isValidUtcOffset(utcOffsetMin);
   if (!isValid) {
     return null;
   }
@@ -104,6 +102,6 @@ export function decodeBackupFix(value: unknown): IncomingFix | null {
     accuracyM: parseNumber(fields[6]),
     speedMps: parseNumber(fields[7]),
     altitudeM: parseNumber(fields[8]),
-    source,
+    source: fields[9] === 'fg' ? 'fg' : 'bg',
   };
 }

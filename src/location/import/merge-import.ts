@@ -9,8 +9,8 @@ import { type FileSummary, joinWindows } from '@/transfer/staging/file-summary';
 import type { HistoryContext } from '../history-context';
 import { mergeSources } from './merge-sources';
 import { applySettingChanges, listSettingChanges } from './setting-changes';
-import type { StagedImport } from './stage-import';
-import { revertImport } from './undo-import';
+import { discardStagedImport, type StagedImport } from './stage-import';
+import { revertImport, type UndoPlan } from './undo-import';
 
 /** Covers every fix and address that the source can add. */
 function getSourceWindow({ window, backups }: FileSummary) {
@@ -30,6 +30,28 @@ function hasChanges(report: ImportReport) {
   ].some(count => count > 0);
 }
 
+/** Stores undoPlan before any history changes, so that a launch after a crash can revert. */
+async function beginMerge(
+  history: HistoryContext,
+  staged: StagedImport,
+  undoPlan: UndoPlan,
+) {
+  const isClaimed = await history.database
+    .runTransaction(transaction =>
+      claimStagedImport(transaction, staged.id, {
+        ...undoPlan,
+        status: 'merging',
+      }),
+    )
+    .catch(async error => {
+      await discardStagedImport(history, staged);
+      throw error;
+    });
+  if (!isClaimed) {
+    throw new ImportError('expired');
+  }
+}
+
 /** Adds staged to the history. A cancel or a failure reverts it before rejecting. */
 export async function mergeStagedImport(
   history: HistoryContext,
@@ -47,13 +69,7 @@ export async function mergeStagedImport(
     sourceWindows: sources.map(getSourceWindow),
   };
 
-  const isClaimed = await database.runTransaction(transaction =>
-    claimStagedImport(transaction, id, { ...undoPlan, status: 'merging' }),
-  );
-  if (!isClaimed) {
-    throw new ImportError('expired');
-  }
-
+  await beginMerge(history, staged, undoPlan);
   try {
     // Thresholds come first, so that the imported stays are detected only once.
     await applySettingChanges(history, settings, settingChanges);

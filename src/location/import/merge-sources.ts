@@ -26,7 +26,7 @@ async function* takeBatches(database: AppDatabase, sourceIndex: number) {
 
 /** A source starts a segment unless it continues stored history. A backup keeps its own breaks. */
 function markSourceStart(fix: IncomingFix | undefined) {
-  if (fix && fix.kind !== 'restored' && fix.mark !== 'resume') {
+  if (fix && fix.kind !== 'restored') {
     fix.mark = 'resume-after-gap';
   }
 }

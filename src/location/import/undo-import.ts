@@ -23,7 +23,10 @@ export type LastImport = {
   report: ImportReport;
 };
 
-type UndoPlan = Pick<ImportRow, 'id' | 'sourceWindows' | 'settingChanges'>;
+export type UndoPlan = Pick<
+  ImportRow,
+  'id' | 'sourceWindows' | 'settingChanges'
+>;
 
 async function deleteImportedLists(database: AppDatabase, importId: number) {
   await database.runTransaction(transaction =>

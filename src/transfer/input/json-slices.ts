@@ -66,6 +66,10 @@ function takeValues(buffer: TextBuffer, end: number) {
   return values;
 }
 
+async function takeOneValue(buffer: TextBuffer) {
+  return takeValues(buffer, await bufferValue(buffer));
+}
+
 async function takeElements(buffer: TextBuffer) {
   const firstEnd = await bufferValue(buffer);
   const text = buffer.getText();
@@ -81,9 +85,11 @@ async function* readArray(buffer: TextBuffer, key: string | null) {
     yield { key, values: [] };
     return;
   }
-  do {
+  // The first element comes alone, so that a file damaged further on is still recognised.
+  yield { key, values: await takeOneValue(buffer) };
+  while ((await takeToken(buffer, ',]')) === ',') {
     yield { key, values: await takeElements(buffer) };
-  } while ((await takeToken(buffer, ',]')) === ',');
+  }
 }
 
 async function* readObject(buffer: TextBuffer) {
@@ -93,7 +99,7 @@ async function* readObject(buffer: TextBuffer) {
     return;
   }
   do {
-    const [key] = takeValues(buffer, await bufferValue(buffer));
+    const [key] = await takeOneValue(buffer);
     if (typeof key !== 'string') {
       throw new ImportError('malformed');
     }
@@ -101,7 +107,7 @@ async function* readObject(buffer: TextBuffer) {
     if ((await peekToken(buffer)) === '[') {
       yield* readArray(buffer, key);
     } else {
-      yield { key, values: takeValues(buffer, await bufferValue(buffer)) };
+      yield { key, values: await takeOneValue(buffer) };
     }
   } while ((await takeToken(buffer, ',}')) === ',');
 }

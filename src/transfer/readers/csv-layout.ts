@@ -15,7 +15,7 @@ const COLUMN_PATTERNS = {
   mark: /^mark$/,
 };
 const TIME_PATTERN =
-  /^(gps|location|local|utc|unix|iso)?(date|datum|(date|dateand)?time(stamp)?|ts|tst|epoch|utc|(uhr)?zeit|(recorded|created)at)(utc|gmt|local|iso|offset|s|ms|seconds|millis)?$/;
+  /^(gps|location|local|utc|unix|iso)?(date|datum|(date|dateand)?time(stamp)?|ts|tst|epoch|utc|(uhr)?zeit|recordedat)(utc|gmt|local|iso|offset|s|ms|seconds|millis)?$/;
 
 export type CsvLayout = {
   delimiter: string;
@@ -30,11 +30,16 @@ export type CsvLayout = {
   isUtc: boolean;
 };
 
+/** Spreadsheets can write a date column as `2024-06-15 00:00:00`. */
+const MIDNIGHT_OF_DATE = /[T ]0?0:00(:00)?(?= \d)/;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_SAMPLE_ROWS = 100;
 
+/** A cell with a decimal number, such as `Lat: 40.42` in a title, is no header. */
 function normalizeHeader(cell: string) {
-  return cell.toLowerCase().replace(/[^a-zä]/g, '');
+  return /\d[.,]\d/.test(cell)
+    ? ''
+    : cell.toLowerCase().replace(/[^a-zä]/g, '');
 }
 
 function findColumns(headers: string[]): CsvLayout['columns'] {
@@ -46,7 +51,16 @@ function findColumns(headers: string[]): CsvLayout['columns'] {
 }
 
 export function getTimeText(cells: string[], timeColumns: number[]): string {
-  return timeColumns.map(index => cells[index]?.trim()).join(' ');
+  const text = timeColumns.map(index => cells[index]?.trim()).join(' ');
+  return timeColumns.length > 1 ? text.replace(MIDNIGHT_OF_DATE, '') : text;
+}
+
+function isExactTime(text: string) {
+  return typeof parseTime(text)?.utcOffsetMin === 'number';
+}
+
+function isReadableTime(text: string) {
+  return Boolean(parseTime(text, 'dayFirst') ?? parseTime(text, 'monthFirst'));
 }
 
 /** Header names do not tell a date from a time of day, so the values decide. */
@@ -57,19 +71,19 @@ function findTimeColumns(headers: string[], sampleRows: string[][]) {
   if (indexes.length === 0) {
     throw new ImportError('noTimeColumn');
   }
+  const pairs = indexes
+    .slice(1)
+    .map((_, rank) => indexes.slice(rank, rank + 2));
   const candidates = [
+    ...pairs,
+    ...pairs.map(pair => [...pair].reverse()),
     ...indexes.map(index => [index]),
-    ...indexes.slice(1).flatMap((_, rank) => {
-      const pair = indexes.slice(rank, rank + 2);
-      return [pair, [...pair].reverse()];
-    }),
   ];
-  const isReadable = (text: string) =>
-    parseTime(text, 'dayFirst') ?? parseTime(text, 'monthFirst');
-  const readableColumns = candidates.find(timeColumns =>
-    sampleRows.some(cells => isReadable(getTimeText(cells, timeColumns))),
-  );
-  return readableColumns ?? indexes;
+  const findCandidate = (isMatch: (text: string) => boolean) =>
+    candidates.find(timeColumns =>
+      sampleRows.some(cells => isMatch(getTimeText(cells, timeColumns))),
+    );
+  return findCandidate(isExactTime) ?? findCandidate(isReadableTime) ?? indexes;
 }
 
 /** Finds the delimiter and the header row, which may lie below a title. */

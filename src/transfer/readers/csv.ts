@@ -4,7 +4,7 @@ import type { FixMark } from '@/lib/tracks/fix';
 import { readCsvRows } from '../input/csv-rows';
 import type { TextOpener } from '../input/text-buffer';
 import type { DateOrder } from '../values/dates';
-import { parseDegrees, parseLocalizedNumber } from '../values/numbers';
+import { parseDegrees, parseMeasurement } from '../values/numbers';
 import { assumeUtc, parseTime } from '../values/times';
 import { detectDateOrder } from './csv-date-order';
 import { type CsvLayout, getTimeText } from './csv-layout';
@@ -45,7 +45,7 @@ function parseRow(
   const getCell = (index: number) => (index === -1 ? '' : (cells[index] ?? ''));
   const hasDecimalComma = getCell(columns.lat).includes(',');
   const getNumber = (index: number) =>
-    parseLocalizedNumber(getCell(index), hasDecimalComma);
+    parseMeasurement(getCell(index), hasDecimalComma);
   const time = parseTime(getTimeText(cells, timeColumns), dateOrder);
   return {
     position: {

@@ -1,17 +1,19 @@
 // The tracks of GPX 1.0 and 1.1. Waypoints and routes are plans, not history.
 import { Parser } from 'saxen';
 
-import type { Coordinates } from '@/lib/geo/coordinates';
-
 import { ImportError } from '../import-error';
 import type { TextOpener } from '../input/text-buffer';
 import { MAX_RECORD_LENGTH } from '../limits';
-import { parseDegrees, parseLocalizedNumber } from '../values/numbers';
+import { parseDegrees, parseMeasurement } from '../values/numbers';
 import { assumeUtc, parseTime } from '../values/times';
+import { createSegmentMarker } from './gpx-marks';
 import type { FileFormat, FilePoint, RecordSink } from './reader';
 
 /** A trkpt's attributes and the text of its descendants, by local name. */
 type PointFields = Record<string, string | undefined>;
+
+// Some writers omit trkseg.
+const SEGMENT_PARENTS = ['trkseg', 'trk', 'gpx'];
 
 /** Extensions put the same elements under many namespace prefixes. */
 function getLocalName(name: string) {
@@ -25,44 +27,22 @@ function parsePoint(fields: PointFields): FilePoint {
     position: { lat: parseDegrees(fields.lat), lon: parseDegrees(fields.lon) },
     // GPX defines a time with no zone as UTC.
     time: assumeUtc(parseTime(fields.time)),
-    accuracyM: parseLocalizedNumber(accuracy, hasDecimalComma),
-    speedMps: parseLocalizedNumber(fields.speed, hasDecimalComma),
-    altitudeM: parseLocalizedNumber(fields.ele, hasDecimalComma),
+    accuracyM: parseMeasurement(accuracy, hasDecimalComma),
+    speedMps: parseMeasurement(fields.speed, hasDecimalComma),
+    altitudeM: parseMeasurement(fields.ele, hasDecimalComma),
   };
 }
 
-function createTrackParser(onPoint: (point: FilePoint) => void) {
+function createTrackParser(sink: RecordSink, onRecordEnd: () => void) {
+  let segment = createSegmentMarker(sink.addPoint);
   let fields: PointFields | null = null;
   let elementText = '';
-  let previousPosition: Coordinates | null = null;
-  let isSegmentStart = false;
-
-  function getMark({ lat, lon }: Coordinates) {
-    if (previousPosition && isSegmentStart) {
-      return 'resume';
-    }
-    const isRepeat =
-      lat === previousPosition?.lat && lon === previousPosition.lon;
-    return isRepeat ? 'rest' : null;
-  }
-
-  function emitPoint(point: FilePoint) {
-    if (point.time) {
-      point.mark = getMark(point.position);
-      previousPosition = point.position;
-      isSegmentStart = false;
-    }
-    onPoint(point);
-  }
 
   return new Parser()
     .on('openTag', (name, getAttributes) => {
-      const localName = getLocalName(name);
       elementText = '';
-      if (localName === 'trkpt') {
+      if (getLocalName(name) === 'trkpt') {
         fields = getAttributes();
-      } else if (localName === 'trkseg') {
-        isSegmentStart = true;
       }
     })
     .on('text', text => (elementText += text))
@@ -70,10 +50,16 @@ function createTrackParser(onPoint: (point: FilePoint) => void) {
     .on('closeTag', name => {
       const localName = getLocalName(name);
       if (fields && localName === 'trkpt') {
-        emitPoint(parsePoint(fields));
+        segment.addPoint(parsePoint(fields));
         fields = null;
       } else if (fields) {
         fields[localName] ??= elementText;
+      } else if (SEGMENT_PARENTS.includes(localName)) {
+        segment.endSegment();
+        segment = createSegmentMarker(sink.addPoint);
+      }
+      if (!fields) {
+        onRecordEnd();
       }
     });
 }
@@ -81,11 +67,10 @@ function createTrackParser(onPoint: (point: FilePoint) => void) {
 async function readRecords(openText: TextOpener, sink: RecordSink) {
   const buffer = openText();
   let hasMore = true;
-  let lengthSincePoint = 0;
+  let recordLength = 0;
 
-  const parser = createTrackParser(point => {
-    lengthSincePoint = 0;
-    sink.addPoint(point);
+  const parser = createTrackParser(sink, () => {
+    recordLength = 0;
   }).on('error', () => {
     throw new ImportError(hasMore ? 'malformed' : 'truncated');
   });
@@ -95,8 +80,8 @@ async function readRecords(openText: TextOpener, sink: RecordSink) {
     const text = buffer.getText();
     // saxen misreads a tag that is split after a `>` in an attribute value.
     const length = hasMore ? Math.max(0, text.lastIndexOf('<')) : text.length;
-    lengthSincePoint += length;
-    if (lengthSincePoint > MAX_RECORD_LENGTH) {
+    recordLength += length;
+    if (recordLength > MAX_RECORD_LENGTH) {
       throw new ImportError('recordTooLarge');
     }
     parser.write(text.slice(0, length));

@@ -1,12 +1,11 @@
 import { hasValidCoordinates } from '@/lib/geo/coordinates';
-import { MINUTE_MS } from '@/lib/time/durations';
 import type { IncomingFix } from '@/lib/tracks/fix';
 import { isPlausibleFixTime } from '@/lib/tracks/merge-fixes';
 
 import type { FilePoint, RecordSink } from '../readers/reader';
 import type { TimeResolver } from '../values/time-resolver';
-import type { ParsedTime } from '../values/times';
-import { createFileSummary, joinWindows } from './file-summary';
+import { estimateTimestamp, type ParsedTime } from '../values/times';
+import { createFileSummary } from './file-summary';
 
 const MAX_ACCURACY_M = 100;
 
@@ -21,10 +20,7 @@ export function createRecordSink(resolveTime: TimeResolver, nowTs: number) {
   const pendingFixes: IncomingFix[] = [];
 
   function isUsableTime(time: ParsedTime | null): time is ParsedTime {
-    const offsetMs = (time?.utcOffsetMin ?? 0) * MINUTE_MS;
-    return (
-      time !== null && isPlausibleFixTime(time.wallClockMs - offsetMs, nowTs)
-    );
+    return time !== null && isPlausibleFixTime(estimateTimestamp(time), nowTs);
   }
 
   /** Counts the cause and returns null if point is unusable. */
@@ -61,6 +57,17 @@ export function createRecordSink(resolveTime: TimeResolver, nowTs: number) {
     };
   }
 
+  function extendWindow({ arrivedTs, timestamp }: IncomingFix) {
+    summary.window ??= { startTs: arrivedTs, endTs: timestamp };
+    const { window } = summary;
+    if (arrivedTs < window.startTs) {
+      window.startTs = arrivedTs;
+    }
+    if (timestamp > window.endTs) {
+      window.endTs = timestamp;
+    }
+  }
+
   function addFix(fix: IncomingFix) {
     summary[fix.kind === 'visit' ? 'visitCount' : 'pointCount']++;
     // An inaccurate point is staged too: the filter passes its mark to the next fix.
@@ -68,8 +75,7 @@ export function createRecordSink(resolveTime: TimeResolver, nowTs: number) {
     if (fix.kind === 'point' && (fix.accuracyM ?? 0) > MAX_ACCURACY_M) {
       summary.inaccurateCount++;
     } else {
-      const window = { startTs: fix.arrivedTs, endTs: fix.timestamp };
-      summary.window = joinWindows(summary.window, window);
+      extendWindow(fix);
     }
   }
 

@@ -5,7 +5,11 @@ import { getHourStartTs } from '@/lib/tracks/hour-summary';
 import type { Clock } from '@/services/clock';
 import type { ReadableFile } from '@/services/files';
 
-import { attachFileName, ImportError } from '../import-error';
+import {
+  attachFileName,
+  ImportError,
+  type ImportErrorCode,
+} from '../import-error';
 import { limitChunkSize } from '../input/byte-source';
 import { createTextBuffer } from '../input/text-buffer';
 import type { ProgressReporter } from '../job';
@@ -22,6 +26,14 @@ import { createRecordSink } from './record-sink';
 /** Without a JIT, the slowest format parses this much in about 30 ms. */
 const PARSE_STEP_BYTES = 64 * 1024;
 const FIXES_PER_WRITE = 4000;
+
+const NOTHING_USABLE_CODES: ImportErrorCode[] = [
+  'noAccuratePositions',
+  'noRecords',
+  'noTimes',
+  'noValidPositions',
+  'unreadableTimes',
+];
 
 type StagingContext = {
   resolveTime: TimeResolver;
@@ -82,8 +94,18 @@ async function stageFile(
   }
 
   await file.format.readRecords(() => createTextBuffer(readChunks()), sink);
+  const cause = findUnusableCause(summary);
+  if (cause) {
+    throw new ImportError(cause);
+  }
   await writeFixes(pendingFixes);
   return summary;
+}
+
+/** An empty month, or a zip entry with nothing usable, does not block the other files. */
+function isSkippable(error: unknown, file: InputFile) {
+  const codes = file.isZipEntry ? NOTHING_USABLE_CODES : ['noRecords'];
+  return error instanceof ImportError && codes.includes(error.code);
 }
 
 /**
@@ -99,7 +121,7 @@ export async function stageFiles(
   const totalBytes = sumSizeBytes(files);
   const resolveTime = createTimeResolver(clock.getTimeZone());
   const sourceSummaries: FileSummary[] = [];
-  const refusals: ImportError[] = [];
+  const refusals: unknown[] = [];
   let stagedBytes = 0;
 
   for (const [sourceIndex, sourceFiles] of groupIntoSources(files).entries()) {
@@ -112,16 +134,16 @@ export async function stageFiles(
     };
     const summaries: FileSummary[] = [];
     for (const file of sourceFiles) {
-      const summary = await attachFileName(file.name, stageFile(file, context));
-      const cause = findUnusableCause(summary);
-      if (cause) {
-        refusals.push(new ImportError(cause, { fileName: file.name }));
+      try {
+        summaries.push(
+          await attachFileName(file.name, stageFile(file, context)),
+        );
+      } catch (error) {
+        if (!isSkippable(error, file)) {
+          throw error;
+        }
+        refusals.push(error);
       }
-      // An empty month, or an unusable zip entry, does not block the other files.
-      if (cause && cause !== 'noRecords' && !file.isZipEntry) {
-        throw refusals.at(-1);
-      }
-      summaries.push(summary);
       stagedBytes += file.sizeBytes;
     }
     sourceSummaries.push(combineSummaries(summaries));

@@ -23,8 +23,10 @@ export function parseDegrees(text = ''): number {
   return /[SW]/i.test(prefix || suffix || '') ? -Math.abs(degrees) : degrees;
 }
 
-/** Reads a number that may have thousands separators, such as `1,034.5` or `1.034,5`. */
-export function parseLocalizedNumber(
+const METRIC_UNIT = /m(\/s|ps)?$/i;
+
+/** Reads metres or metres per second, such as `1,034.5`, `1.034,5` or `8 m`. */
+export function parseMeasurement(
   text: string | undefined,
   hasDecimalComma: boolean,
 ): number | null {
@@ -37,6 +39,9 @@ export function parseLocalizedNumber(
   }
   const groupSeparator = hasDecimalComma ? /\.(?=\d{3}\b)/g : /,(?=\d{3}\b)/g;
   return parseNumber(
-    normalizeNumeral(text).replace(groupSeparator, '').replace(',', '.'),
+    normalizeNumeral(text)
+      .replace(METRIC_UNIT, '')
+      .replace(groupSeparator, '')
+      .replace(',', '.'),
   );
 }

@@ -15,11 +15,32 @@ export type TimeResolver = (
 // Clocks change on a quarter hour of UTC, and at most once a day.
 const TRANSITION_STEP_MS = 15 * MINUTE_MS;
 
+// About 1 km, which is finer than tz-lookup's own borders.
+const ZONE_CELLS_PER_DEGREE = 100;
+
+/** Remembers the last cell, because consecutive records are nearly always in the same one. */
+function createZoneFinder() {
+  let cell = { row: NaN, column: NaN, timeZone: '' };
+  return ({ lat, lon }: Coordinates) => {
+    const row = Math.round(lat * ZONE_CELLS_PER_DEGREE);
+    const column = Math.round(lon * ZONE_CELLS_PER_DEGREE);
+    if (row !== cell.row || column !== cell.column) {
+      const timeZone = lookUpTimeZone(
+        row / ZONE_CELLS_PER_DEGREE,
+        column / ZONE_CELLS_PER_DEGREE,
+      );
+      cell = { row, column, timeZone };
+    }
+    return cell.timeZone;
+  };
+}
+
 /**
  * A written offset is kept. A UTC time gets the offset of the zone at its
  * position, and a time with no zone is read as local time there.
  */
 export function createTimeResolver(phoneTimeZone: string): TimeResolver {
+  const findTimeZone = createZoneFinder();
   const offsetsByZone = new Map<string, Map<number, number>>();
 
   function getCachedOffsetMin(timestamp: number, timeZone: string) {
@@ -56,14 +77,14 @@ export function createTimeResolver(phoneTimeZone: string): TimeResolver {
     return wallClockMs - getOffsetMin(estimatedTs, timeZone) * MINUTE_MS;
   }
 
-  return ({ wallClockMs, utcOffsetMin }, { lat, lon }) => {
+  return ({ wallClockMs, utcOffsetMin }, position) => {
     if (utcOffsetMin !== null && utcOffsetMin !== 0) {
       return {
         timestamp: wallClockMs - utcOffsetMin * MINUTE_MS,
         utcOffsetMin,
       };
     }
-    const timeZone = lookUpTimeZone(lat, lon);
+    const timeZone = findTimeZone(position);
     const timestamp =
       utcOffsetMin === 0
         ? wallClockMs

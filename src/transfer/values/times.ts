@@ -87,6 +87,11 @@ export function parseTime(
   return parseDateAndClock(text, dateOrder);
 }
 
+/** Exact if time has a zone, and otherwise within 14 hours. */
+export function estimateTimestamp({ wallClockMs, utcOffsetMin }: ParsedTime) {
+  return wallClockMs - (utcOffsetMin ?? 0) * MINUTE_MS;
+}
+
 /** Reads a time that has no zone as UTC. */
 export function assumeUtc(time: ParsedTime | null): ParsedTime | null {
   return time?.utcOffsetMin === null ? { ...time, utcOffsetMin: 0 } : time;
