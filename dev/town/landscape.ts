@@ -31,11 +31,11 @@ export const PARKS: (GridRectangle & { name: string })[] = [
 ];
 
 export const WARDS = [
-  { name: 'Harbour Ward', point: warpGridPoint([19.5, 13.4]) },
-  { name: 'Old Town', point: warpGridPoint([16.5, 16.4]) },
-  { name: 'Orchard Hill', point: warpGridPoint([11.5, 21.5]) },
-  { name: 'Northgate', point: warpGridPoint([19, 26.4]) },
-  { name: 'Beaconside', point: warpGridPoint([26, 19.4]) },
+  { name: 'Harbour Ward', point: warpGridPoint([23, 15.3]) },
+  { name: 'Old Town', point: warpGridPoint([17.5, 18]) },
+  { name: 'Orchard Hill', point: warpGridPoint([8.5, 23.9]) },
+  { name: 'Northgate', point: warpGridPoint([18, 27.6]) },
+  { name: 'Beaconside', point: warpGridPoint([27.5, 22]) },
   { name: 'Mereside', point: warpGridPoint([30.5, 14.5]) },
   { name: 'Millbrook', point: warpGridPoint([5, 18.4]) },
   { name: 'Southbank', point: warpGridPoint([12, 6.6]) },

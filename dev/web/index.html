@@ -10,7 +10,7 @@
     <title>Yesterway</title>
   </head>
   <body>
-    <main id="phone"></main>
+    <main id="phone"><p class="install-progress">Starting Yesterway…</p></main>
     <aside id="simulator" aria-label="Simulator" popover></aside>
     <script type="module" src="./main.ts"></script>
   </body>

@@ -18,7 +18,7 @@ if (matchMedia(WIDE_WINDOW_QUERY).matches) {
   const frame = document.createElement('iframe');
   frame.title = 'Yesterway';
   frame.src = launchUrl.href;
-  phoneElement.append(frame);
+  phoneElement.replaceChildren(frame);
 } else {
   // Text that is measured or drawn on a canvas does not update when a font arrives later.
   await Promise.all(

@@ -27,7 +27,11 @@ const reactCompiler: Plugin = {
   name: 'react-compiler',
   enforce: 'pre',
   transform: {
-    filter: { id: `${sourceDirectory}/**/*.{ts,tsx}` },
+    // Only files with JSX or a hook have anything to compile.
+    filter: {
+      id: `${sourceDirectory}/**/*.{ts,tsx}`,
+      code: /<\/|\/>|\buse[A-Z]/,
+    },
     async handler(source, filename) {
       const result = await transformAsync(source, {
         filename,
@@ -77,5 +81,10 @@ export default defineConfig({
     },
   },
   worker: { format: 'es' },
-  server: { host: '127.0.0.1', port: 5183, strictPort: true },
+  server: {
+    host: '127.0.0.1',
+    port: 5183,
+    strictPort: true,
+    warmup: { clientFiles: ['./start-preview.tsx'] },
+  },
 });

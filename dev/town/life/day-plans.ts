@@ -119,7 +119,7 @@ function planSunday(random: Random): PlannedTrip[] {
     {
       to: 'boathouse',
       transport: 'cycle',
-      via: ['deli', 'southShore', 'eastShore'],
+      via: ['southShore', 'eastShore'],
       departureHour: 10,
       stayMin: 50,
       routeName: 'Ride around the mere',
@@ -148,5 +148,5 @@ export const DAY_PLANNERS = [
 export const FINAL_OUTING: PlannedTrip[] = [
   { to: 'diner', transport: 'cycle', stayMin: 25 },
   { to: 'lindenPark', transport: 'walk' },
-  { to: 'market', transport: 'walk', via: ['library'] },
+  { to: 'market', transport: 'walk' },
 ];

@@ -10,7 +10,7 @@ const WAKE_DELAY_MS = 20 * SECOND_MS;
 /** GPS stays on for this long after an arrival. */
 const STOP_TIMEOUT_MS = 5 * MINUTE_MS;
 
-const SIGNAL_LOSS_PROBABILITY = 0.04;
+const SIGNAL_LOSS_PROBABILITY = 0.1;
 const SIGNAL_LOSS_MS = 11 * MINUTE_MS;
 
 const SPEED_CYCLE_MS = 3 * MINUTE_MS;
@@ -47,9 +47,7 @@ function listFixTimes(trip: ScheduledTrip, intervalMs: number, random: Random) {
   }
 
   const canLoseSignal =
-    !trip.routeName &&
-    !trip.via &&
-    trip.endTs - trip.startTs > SIGNAL_LOSS_MS * 1.3;
+    !trip.routeName && trip.endTs - trip.startTs > 1.6 * SIGNAL_LOSS_MS;
   if (!canLoseSignal || !random.drawBoolean(SIGNAL_LOSS_PROBABILITY)) {
     return timestamps;
   }

@@ -1,10 +1,12 @@
 import type { Map as LeafletMap } from 'leaflet';
 
-import { drawBackdrop } from './draw-backdrop';
+import { drawGraticule } from './draw-graticule';
 import { drawLabels } from './draw-labels';
 import { drawTown } from './draw-town';
 import type { Palette } from './palettes';
 import { COUNTRYSIDE_RADIUS_M, createScene } from './scene';
+
+const TOWN_MIN_ZOOM = 9;
 
 function drawBasemap(
   map: LeafletMap,
@@ -20,15 +22,19 @@ function drawBasemap(
   canvas.height = size.y * devicePixelRatio;
   const context = canvas.getContext('2d')!;
   context.scale(devicePixelRatio, devicePixelRatio);
+  context.fillStyle = palette.land;
+  context.fillRect(0, 0, size.x, size.y);
 
   const scene = createScene(map, context, palette);
   if (
+    scene.zoom > TOWN_MIN_ZOOM &&
     scene.isInView({ x: 0, y: 0 }, COUNTRYSIDE_RADIUS_M * scene.pixelsPerMetre)
   ) {
     drawTown(scene);
+    drawLabels(scene);
+  } else {
+    drawGraticule(map, scene);
   }
-  drawBackdrop(map, scene);
-  drawLabels(scene);
 }
 
 /**

@@ -101,8 +101,8 @@ function drawStreets(scene: Scene) {
   }
 }
 
-/** Erases the drawing gradually towards the edge of the countryside. */
-function fadeEdges({ context }: Scene) {
+/** Blends the edge of the countryside into plain land. */
+function fadeEdges({ context, palette }: Scene) {
   const radiusM = COUNTRYSIDE_RADIUS_M;
   const gradient = context.createRadialGradient(
     0,
@@ -112,14 +112,12 @@ function fadeEdges({ context }: Scene) {
     0,
     radiusM,
   );
-  gradient.addColorStop(0, 'transparent');
-  gradient.addColorStop(1, 'black');
-  context.globalCompositeOperation = 'destination-out';
+  gradient.addColorStop(0, `${palette.land}00`);
+  gradient.addColorStop(1, palette.land);
   context.fillStyle = gradient;
   context.fillRect(-2 * radiusM, -2 * radiusM, 4 * radiusM, 4 * radiusM);
 }
 
-/** Expects a transparent canvas, and leaves it transparent outside the countryside. */
 export function drawTown(scene: Scene): void {
   const { context, palette, pixelsPerMetre } = scene;
   const origin = scene.projectPoint({ x: 0, y: 0 });
@@ -128,7 +126,6 @@ export function drawTown(scene: Scene): void {
   context.lineCap = 'round';
   context.lineJoin = 'round';
 
-  fillPaths(scene, [TOWN_PATHS.region], palette.land);
   fillBatches(scene, TOWN_PATHS.fields, palette.fields);
   fillPaths(scene, [TOWN_PATHS.woods], palette.woods);
   fillPaths(scene, [TOWN_PATHS.builtUp], palette.builtUp);

@@ -19,7 +19,7 @@ const light = {
   mainStreet: '#ffffff',
   path: '#f6faf1',
   streetLabel: '#69726f',
-  placeLabel: '#56646a',
+  placeLabel: '#6b787d',
   parkLabel: '#457545',
   waterLabel: '#3f7598',
   labelHalo: '#fbfcf9',

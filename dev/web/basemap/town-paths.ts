@@ -2,7 +2,7 @@
 import type { TownPoint } from '../../town/geometry';
 import { warpGridRectangle } from '../../town/grid';
 import { generateLandUse, type Tree } from '../../town/land-use';
-import { PARKS, RAILWAY, REGION, WATER_POLYGONS } from '../../town/landscape';
+import { PARKS, RAILWAY, WATER_POLYGONS } from '../../town/landscape';
 import { createRandom } from '../../town/random';
 import { type StreetKind, STREETS } from '../../town/streets';
 
@@ -66,7 +66,6 @@ export const TOWN_PATHS = {
   fields: createBatches(fields, outline => outline[0]!, addPolyline),
   buildings: createBatches(buildings, outline => outline[0]!, addPolyline),
   trees: createBatches(trees, tree => tree.point, addTree),
-  region: createPath([warpGridRectangle(REGION)]),
   woods: createPath(woods),
   builtUp: createPath(blocks),
   parks: createPath(PARKS.map(warpGridRectangle)),

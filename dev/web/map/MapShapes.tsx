@@ -19,7 +19,6 @@ export function MapLine({
     const line = polyline(unwrapPoints(points, centralLon), {
       color,
       weight: width,
-      smoothFactor: 0.6,
       interactive: false,
       pane: ensurePane(map, 'shapes', zIndex),
     }).addTo(map);

@@ -19,8 +19,8 @@ function formatDegrees(
   return `${magnitude}°${degrees < 0 ? negativeSuffix : positiveSuffix}`;
 }
 
-/** Draws plain land with a labelled graticule behind whatever the canvas already holds. */
-export function drawBackdrop(
+/** Labelled lines of latitude and longitude, which give a track outside the town its scale. */
+export function drawGraticule(
   map: LeafletMap,
   { context, palette }: Scene,
 ): void {
@@ -35,8 +35,6 @@ export function drawBackdrop(
       index => index * step,
     );
 
-  context.save();
-  context.globalCompositeOperation = 'destination-over';
   context.font = '400 9px Roboto, sans-serif';
   context.fillStyle = palette.graticuleLabel;
   const lines = new Path2D();
@@ -63,7 +61,4 @@ export function drawBackdrop(
 
   context.fillStyle = palette.graticule;
   context.fill(lines);
-  context.fillStyle = palette.land;
-  context.fillRect(0, 0, size.x, size.y);
-  context.restore();
 }
