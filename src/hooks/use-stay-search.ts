@@ -9,6 +9,7 @@ import {
 } from '@/db/stay-search';
 import type { Stay } from '@/lib/stays/stay';
 import type { StayCriteria } from '@/lib/stays/stay-filter';
+import type { RankedPlace } from '@/lib/stays/stay-statistics';
 import { findUsualArrival, sumArrivals } from '@/lib/stays/usual-arrival';
 
 import { useDatabaseQuery, usePagedDatabaseQuery } from './use-database-query';
@@ -47,7 +48,7 @@ export function useStayResults(criteria: StayCriteria, isEnabled: boolean) {
 }
 
 export function useRankedPlaces(criteria: StayCriteria, isEnabled: boolean) {
-  return usePagedDatabaseQuery({
+  return usePagedDatabaseQuery<RankedPlace>({
     key: ['ranked-places', criteria],
     topics: ['stays'],
     readPage: (session, page) => rankPlaces(session, criteria, page),

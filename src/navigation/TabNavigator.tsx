@@ -39,8 +39,7 @@ function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
         icon,
         label: i18n.t(`tabs.${name}`),
         isSelected: name === focusedRoute.name,
-        onPress: () =>
-          navigation.navigate({ name, params: undefined, merge: true }),
+        onPress: () => navigation.navigate(name, undefined, { merge: true }),
       }))}
     />
   );

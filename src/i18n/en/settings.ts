@@ -1,4 +1,4 @@
-export const settings = {
+export const preferences = {
   title: 'Settings',
   sampling: {
     title: 'Sampling mode',

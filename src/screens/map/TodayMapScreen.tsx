@@ -89,7 +89,7 @@ export function TodayMapScreen() {
         <RecordingPill />
         <RoundButton
           icon={SettingsIcon}
-          label={t('settings.title')}
+          label={t('preferences.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </MapTopBar>

@@ -23,19 +23,19 @@ export function BackupSection() {
   const exportBackup = useExportBackup();
   const lastBackup =
     lastBackupTs === null
-      ? t('settings.backup.never')
-      : t('settings.backup.last', {
+      ? t('preferences.backup.never')
+      : t('preferences.backup.last', {
           date: formatTimestampDate(lastBackupTs, timeZone),
         });
 
   return (
     <RowGroup
-      title={t('settings.backup.title')}
-      footer={t('settings.backup.footer')}
+      title={t('preferences.backup.title')}
+      footer={t('preferences.backup.footer')}
     >
       <ListRow
         icon={UploadIcon}
-        title={t('settings.backup.export')}
+        title={t('preferences.backup.export')}
         details={[lastBackup]}
         onPress={exportBackup.run}
       />
@@ -56,11 +56,11 @@ export function StorageSection() {
   const counts = useStoredCounts(UNBOUNDED_WINDOW).data;
   return (
     <RowGroup
-      title={t('settings.storage.title')}
-      footer={t('settings.storage.footer')}
+      title={t('preferences.storage.title')}
+      footer={t('preferences.storage.footer')}
     >
       <ListRow
-        title={t('settings.storage.fixes')}
+        title={t('preferences.storage.fixes')}
         value={counts && formatInteger(counts.fixCount)}
       />
       <ListRow
@@ -68,7 +68,7 @@ export function StorageSection() {
         value={counts && formatInteger(counts.stayCount)}
       />
       <ListRow
-        title={t('settings.storage.since')}
+        title={t('preferences.storage.since')}
         value={
           counts?.extent
             ? formatTimestampDate(counts.extent.startTs, timeZone)
@@ -76,7 +76,7 @@ export function StorageSection() {
         }
       />
       <ListRow
-        title={t('settings.storage.size')}
+        title={t('preferences.storage.size')}
         value={counts && formatMegabytes(counts.sizeBytes)}
       />
     </RowGroup>

@@ -24,19 +24,19 @@ export function SettingsHomeScreen() {
   const updateSettings = useUpdateSettings();
 
   return (
-    <StackPage title={t('settings.title')} onBack={navigation.goBack}>
+    <StackPage title={t('preferences.title')} onBack={navigation.goBack}>
       <JobProgress className="mx-4 mb-2" />
       <PageScrollView>
         <RowGroup
-          title={t('settings.sampling.title')}
-          footer={t('settings.sampling.footer')}
+          title={t('preferences.sampling.title')}
+          footer={t('preferences.sampling.footer')}
         >
           {SAMPLING_MODES.map(mode => (
             <ListRow
               key={mode}
-              title={t(`settings.sampling.${mode}`)}
+              title={t(`preferences.sampling.${mode}`)}
               details={[
-                t('settings.sampling.interval', {
+                t('preferences.sampling.interval', {
                   seconds: SAMPLING_INTERVALS_S[mode],
                 }),
               ]}
@@ -46,18 +46,18 @@ export function SettingsHomeScreen() {
           ))}
         </RowGroup>
         <StayDetectionSection />
-        <RowGroup title={t('settings.units.title')}>
+        <RowGroup title={t('preferences.units.title')}>
           {UNIT_SYSTEMS.map(option => (
             <ListRow
               key={option}
-              title={t(`settings.units.${option}`)}
+              title={t(`preferences.units.${option}`)}
               isChecked={option === units}
               onPress={() => updateSettings({ units: option })}
             />
           ))}
         </RowGroup>
         <BackupSection />
-        <RowGroup title={t('settings.connections')}>
+        <RowGroup title={t('preferences.connections')}>
           <ListRow
             icon={ServerIcon}
             title={t('services.title')}

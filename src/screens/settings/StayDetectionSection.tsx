@@ -40,11 +40,11 @@ function ThresholdDialog({
   return (
     <Dialog
       kind="form"
-      title={t(`settings.${threshold}.title`)}
+      title={t(`preferences.${threshold}.title`)}
       onClose={onClose}
     >
       <AppText color="muted-foreground">
-        {t(`settings.${threshold}.detail`)}
+        {t(`preferences.${threshold}.detail`)}
       </AppText>
       {threshold === 'stayRadiusM' ? (
         <RadiusField
@@ -86,15 +86,15 @@ export function StayDetectionSection() {
 
   return (
     <>
-      <RowGroup title={t('stays.title')} footer={t('settings.staysFooter')}>
+      <RowGroup title={t('stays.title')} footer={t('preferences.staysFooter')}>
         <ListRow
-          title={t('settings.stayRadiusM.title')}
+          title={t('preferences.stayRadiusM.title')}
           value={formatRadius(radiusM, units)}
           hasChevron
           onPress={() => setEditedThreshold('stayRadiusM')}
         />
         <ListRow
-          title={t('settings.stayMinMinutes.title')}
+          title={t('preferences.stayMinMinutes.title')}
           value={t('units.minutes', { value: minMinutes })}
           hasChevron
           onPress={() => setEditedThreshold('stayMinMinutes')}
