@@ -36,8 +36,12 @@ export function createMapCanvas(MapView: typeof MapViewClass) {
     const overriddenKeyRef = useRef<string | null>(null);
 
     const fitCamera = useEffectEvent(() => {
+      if (camera.key === overriddenKeyRef.current) {
+        return;
+      }
+      overriddenKeyRef.current = null;
       const bounds = computeCameraBounds(camera.points);
-      if (!bounds || camera.key === overriddenKeyRef.current) {
+      if (!bounds) {
         return;
       }
       mapRef.current?.fitToCoordinates(listFitCoordinates(bounds), {
@@ -45,7 +49,6 @@ export function createMapCanvas(MapView: typeof MapViewClass) {
         animated: hasFittedRef.current && !isMotionReduced,
       });
       hasFittedRef.current = true;
-      overriddenKeyRef.current = null;
     });
 
     // On Android a fit is ignored before the map is ready, throws before layout,

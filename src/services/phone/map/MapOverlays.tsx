@@ -1,5 +1,5 @@
 import { type ComponentType, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import type * as Maps from 'react-native-maps';
 
 import { splitAtAntimeridian } from '@/lib/geo/antimeridian';
@@ -70,23 +70,23 @@ export function createMapMarker(Marker: ComponentType<Maps.MapMarkerProps>) {
     onPress,
     children,
   }: MapMarkerProps) {
-    // A tracked marker is rasterised on every frame; one that is never tracked can stay blank.
-    const [tracksViewChanges, setTracksViewChanges] = useState(true);
+    // A tracked marker is rasterised on every frame, so tracking stops once the
+    // content has been drawn in the current theme.
+    const theme = useColorScheme() ?? 'light';
+    const [drawnTheme, setDrawnTheme] = useState<string | null>(null);
     useEffect(() => {
-      const timer = setTimeout(
-        () => setTracksViewChanges(false),
-        MARKER_TRACKING_MS,
-      );
+      const timer = setTimeout(() => setDrawnTheme(theme), MARKER_TRACKING_MS);
       return () => clearTimeout(timer);
-    }, []);
+    }, [theme]);
 
     return (
       <Marker
+        key={theme}
         coordinate={convertToLatLng(position)}
         anchor={MARKER_ANCHORS[anchor]}
         zIndex={zIndex}
         accessibilityLabel={accessibilityLabel}
-        tracksViewChanges={tracksViewChanges}
+        tracksViewChanges={drawnTheme !== theme}
         stopPropagation
         onPress={() => onPress?.()}
       >
