@@ -26,7 +26,11 @@ export default defineConfig({
     timezoneId: 'Europe/Amsterdam',
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath },
+    launchOptions: {
+      executablePath,
+      // Blocks other hosts. Request interception would too, but it disables the HTTP cache.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    },
     screenshot: 'only-on-failure',
   },
   webServer: {

@@ -48,9 +48,9 @@ export function startSimulatedWalk(source: SimulatedPositionSource): void {
       return;
     }
     source.state.setState({ position: positions.next().value! });
-    elapsedS += 1;
     if (elapsedS % SAMPLING_INTERVALS_S[samplingMode] === 0) {
       source.measurePosition(MEAN_SPEEDS_MPS.walk);
     }
+    elapsedS += 1;
   }, SECOND_MS);
 }

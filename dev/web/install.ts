@@ -49,6 +49,8 @@ async function installSample(
  * - `?fresh`: empty, before onboarding.
  * - `?sample`: three months of sample history, as on a first start.
  * - `?days=N`: N days of it. With 0 there is no GPS signal, so only injected positions are stored.
+ *
+ * Adding `&now=2026-06-12T18:30` to any of them starts the clock at that time.
  */
 export async function prepareInstall(
   query: URLSearchParams,
@@ -65,6 +67,12 @@ export async function prepareInstall(
   await deleteDatabaseFiles();
   localStorage.clear();
   persistSimulator(context.simulator);
+  const now = query.get('now');
+  if (now) {
+    context.simulator.device.setState({
+      clockOffsetMs: Date.parse(now) - Date.now(),
+    });
+  }
   if (!query.has('fresh')) {
     await installSample(
       Number(query.get('days') ?? DEFAULT_DAY_COUNT),

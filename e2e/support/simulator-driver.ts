@@ -5,27 +5,22 @@ import type {
   InjectedPosition,
   SimulatedSourceState,
 } from '../../dev/stand-ins/position-source';
+import type { DeviceState } from '../../dev/web/simulator/simulator';
 
 /** Where the clock starts unless a flow passes another time: a Friday evening. */
 export const DEFAULT_NOW = '2026-06-12T18:30:00+02:00';
 
-type OpenOptions = { now?: string | number };
+type OpenOptions = { now?: string };
 
 export type SimulatorDriver = ReturnType<typeof createSimulatorDriver>;
 
 export function createSimulatorDriver(page: Page) {
   async function waitForApp() {
-    await page
-      .getByRole('button', { name: 'Simulator', includeHidden: true })
-      .waitFor();
+    await page.getByTitle('Simulator').waitFor();
   }
 
-  async function openInstall(
-    query: string,
-    now: OpenOptions['now'] = DEFAULT_NOW,
-  ) {
-    await page.clock.install({ time: now });
-    await page.goto(`/?${query}`);
+  async function openInstall(query: string, now = DEFAULT_NOW) {
+    await page.goto(`/?${query}&now=${encodeURIComponent(now)}`);
     await waitForApp();
   }
 
@@ -71,11 +66,9 @@ export function createSimulatorDriver(page: Page) {
     readLocationState: () =>
       page.evaluate(() => window.simulator.positionSource.state.getState()),
 
-    setOffline: (isOffline: boolean) =>
-      page.evaluate(
-        isOnline => window.simulator.device.setState({ isOnline }),
-        !isOffline,
-      ),
+    /** Sets the connection or the presence of a maps app. */
+    setDeviceState: (changes: Partial<DeviceState>) =>
+      page.evaluate(state => window.simulator.device.setState(state), changes),
 
     setLookupModes: (changes: Partial<LookupModes>) =>
       page.evaluate(
@@ -83,8 +76,15 @@ export function createSimulatorDriver(page: Page) {
         changes,
       ),
 
-    /** Jumps the clock forward and fires each timer that becomes due once. */
-    advanceClock: (durationMs: number) => page.clock.fastForward(durationMs),
+    /** page.clock is no substitute: it replaces Date, which breaks the Date subclasses of date-fns. */
+    advanceClock: (durationMs: number) =>
+      page.evaluate(
+        stepMs =>
+          window.simulator.device.setState(({ clockOffsetMs }) => ({
+            clockOffsetMs: clockOffsetMs + stepMs,
+          })),
+        durationMs,
+      ),
 
     readOpenedUrls: () =>
       page.evaluate(() => window.simulator.device.getState().openedUrls),

@@ -4,6 +4,7 @@ import {
   expect,
 } from '@playwright/test';
 
+import { type AppDriver, createAppDriver } from './app-driver';
 import { createMapDriver, type MapDriver } from './map-driver';
 import {
   createSimulatorDriver,
@@ -17,9 +18,8 @@ type Fixtures = {
   browserProblems: string[];
   simulator: SimulatorDriver;
   map: MapDriver;
+  app: AppDriver;
 };
-
-const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
 /** Reanimated announces the reduced-motion setting, which the config enables for speed. */
 const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
@@ -32,7 +32,7 @@ function isProblemMessage(message: ConsoleMessage) {
 }
 
 function isExternalUrl({ hostname }: URL) {
-  return hostname !== '' && !LOOPBACK_HOSTNAMES.includes(hostname);
+  return hostname !== '' && hostname !== '127.0.0.1';
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -47,9 +47,10 @@ export const test = baseTest.extend<Fixtures>({
       context.on('weberror', webError => {
         problems.push(`Page error: ${webError.error().stack}`);
       });
-      await context.route(isExternalUrl, route => {
-        problems.push(`External request: ${route.request().url()}`);
-        return route.abort();
+      context.on('request', request => {
+        if (isExternalUrl(new URL(request.url()))) {
+          problems.push(`External request: ${request.url()}`);
+        }
       });
 
       await provide(problems);
@@ -60,4 +61,5 @@ export const test = baseTest.extend<Fixtures>({
   ],
   simulator: ({ page }, provide) => provide(createSimulatorDriver(page)),
   map: ({ page }, provide) => provide(createMapDriver(page)),
+  app: ({ page }, provide) => provide(createAppDriver(page)),
 });

@@ -41,11 +41,16 @@ export function createBrowserServices({
     },
     links: {
       // Recorded instead of opened: the preview contacts no other host by itself.
-      openUrl: async url =>
-        device.setState(({ openedUrls }) => ({
+      async openUrl(url) {
+        const { hasMapsApp, openedUrls } = device.getState();
+        if (!hasMapsApp && !url.startsWith('https:')) {
+          throw new Error(`No app handles ${url}`);
+        }
+        device.setState({
           openedUrls: [...openedUrls, url],
           notice: { title: 'Opens in another app', url },
-        })),
+        });
+      },
       openSystemSettings: async () =>
         device.setState({ notice: { title: 'Opens system settings' } }),
     },

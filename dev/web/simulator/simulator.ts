@@ -6,8 +6,12 @@ import type { Clock } from '@/services/clock';
 import { createLookupStandIns } from '../../stand-ins/lookups';
 import { createSimulatedPositionSource } from '../../stand-ins/position-source';
 
-type DeviceState = {
+export type DeviceState = {
+  /** Added to the real time. */
+  clockOffsetMs: number;
   isOnline: boolean;
+  /** Without one, only web links open. */
+  hasMapsApp: boolean;
   openedUrls: string[];
   hapticCount: number;
   notice: { title: string; url?: string } | null;
@@ -21,28 +25,30 @@ declare global {
   var simulator: Simulator;
 }
 
-const browserClock: Clock = {
-  getTime: () => Date.now(),
-  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-};
+const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 function getImageryUrl({ lat, lon }: Coordinates) {
   return `${location.origin}/imagery.html?lat=${lat.toFixed(6)}&lon=${lon.toFixed(6)}`;
 }
 
 export function createSimulator() {
+  const device = createStore<DeviceState>(() => ({
+    clockOffsetMs: 0,
+    isOnline: true,
+    hasMapsApp: false,
+    openedUrls: [],
+    hapticCount: 0,
+    notice: null,
+  }));
+  const clock: Clock = {
+    getTime: () => Date.now() + device.getState().clockOffsetMs,
+    getTimeZone: () => TIME_ZONE,
+  };
   return {
-    clock: browserClock,
-    positionSource: createSimulatedPositionSource(browserClock, {
-      isAtRest: true,
-    }),
+    device,
+    clock,
+    positionSource: createSimulatedPositionSource(clock, { isAtRest: true }),
     lookups: createLookupStandIns(getImageryUrl),
-    device: createStore<DeviceState>(() => ({
-      isOnline: true,
-      openedUrls: [],
-      hapticCount: 0,
-      notice: null,
-    })),
   };
 }
 
