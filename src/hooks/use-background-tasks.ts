@@ -2,13 +2,28 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { i18n } from '@/i18n/i18n';
+import { recoverInterruptedJobs } from '@/location/recovery';
 import { startAddressBackfill } from '@/lookups/address-backfill';
-import { recoverInterruptedJobs } from '@/runtime/recovery';
+import type { Runtime } from '@/runtime/runtime';
 
 import { startQueryInvalidation } from './query-client';
 import { showToastMessage } from './toasts';
 import { useRecorderState } from './use-recorder';
 import { useRuntime } from './use-runtime';
+
+function runLaunchRecovery({ jobs, history, settings, services }: Runtime) {
+  return jobs.runJob('recover', async ({ onProgress }) => {
+    await services.files.deleteTemporaryFiles();
+    const { wasImportUndone } = await recoverInterruptedJobs(
+      history,
+      settings,
+      onProgress,
+    );
+    if (wasImportUndone) {
+      showToastMessage('error', i18n.t('importing.interrupted'));
+    }
+  });
+}
 
 /** Everything that runs for as long as the screens are mounted. */
 export function useBackgroundTasks() {
@@ -25,13 +40,8 @@ export function useBackgroundTasks() {
   useEffect(() => startAddressBackfill(runtime), [runtime]);
 
   useEffect(() => {
-    recoverInterruptedJobs(runtime).then(
-      ({ wasImportUndone }) => {
-        if (wasImportUndone) {
-          showToastMessage('error', i18n.t('importing.interrupted'));
-        }
-      },
-      () => showToastMessage('error', i18n.t('errors.recovery')),
+    runLaunchRecovery(runtime).catch(() =>
+      showToastMessage('error', i18n.t('errors.recovery')),
     );
   }, [runtime]);
 

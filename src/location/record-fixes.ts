@@ -23,6 +23,7 @@ const recorderOrigin: FixOrigin = {
       pendingMark: newestFix && {
         mark: 'resume',
         afterTs: newestFix.timestamp,
+        minTs: recording?.pendingMark?.minTs ?? 0,
       },
       heldFixes: [],
     };

@@ -40,7 +40,7 @@ export const map = {
     },
     foregroundOnly: {
       title: 'Recording only while the app is open',
-      detail: 'Allow location all the time in settings.',
+      detail: 'Tap to allow location all the time.',
     },
     approximate: {
       title: 'Precise location is off',

@@ -19,8 +19,11 @@ const JUMP_RECOVERY_MS = MINUTE_MS;
 
 /** What the filter carries from one batch to the next. */
 export type FilterState = {
-  /** The mark of a dropped fix. It applies to the next fix kept after afterTs. */
-  pendingMark: { mark: FixMark; afterTs: number } | null;
+  /**
+   * The mark of a dropped fix. It applies to the successor of the stored fix that
+   * ends at afterTs, provided that the successor is no older than minTs.
+   */
+  pendingMark: { mark: FixMark; afterTs: number; minTs: number } | null;
   /** Consecutive jumps that agree with each other. */
   heldFixes: IncomingFix[];
 };
@@ -73,18 +76,20 @@ function resolveMark(
 ): FixMark | null {
   const ownMark = resolveOwnMark(fix, fix.arrivedTs - previousFix.timestamp);
   const isInherited =
-    pendingMark?.afterTs === previousFix.timestamp && ownMark !== 'resume';
+    pendingMark?.afterTs === previousFix.timestamp &&
+    fix.arrivedTs >= pendingMark.minTs &&
+    ownMark !== 'resume';
   return isInherited ? pendingMark.mark : ownMark;
 }
 
-function deferMark(filter: FixFilter, mark: FixMark | null) {
+function deferMark(filter: FixFilter, mark: FixMark | null, minTs: number) {
   if (mark === null || filter.previousFix === null) {
     return;
   }
   const afterTs = filter.previousFix.timestamp;
   // A late fix must not displace the mark that follows newer history.
   if (afterTs >= (filter.pendingMark?.afterTs ?? 0)) {
-    filter.pendingMark = { mark, afterTs };
+    filter.pendingMark = { mark, afterTs, minTs };
   }
 }
 
@@ -167,7 +172,7 @@ function filterStep(
     return appendFix(filter, fix, isJump || durationMs > MAX_STEP_MS);
   }
   if (isJump) {
-    deferMark(filter, mark);
+    deferMark(filter, mark, fix.arrivedTs);
     return holdJump(filter, previousFix, fix);
   }
   // Leaving fixes of another origin unchanged makes undoing an import exact.
@@ -199,11 +204,12 @@ export function filterFix(filter: FixFilter, fix: IncomingFix): FixOutcome {
     hasMark && previousFix ? resolveMark(filter, previousFix, fix) : null;
 
   if (!hasValidCoordinates(fix)) {
-    deferMark(filter, mark);
+    // An invalid fix's time cannot be trusted as a lower limit.
+    deferMark(filter, mark, 0);
     return 'invalid';
   }
   if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M && fix.kind === 'point') {
-    deferMark(filter, mark);
+    deferMark(filter, mark, fix.arrivedTs);
     return 'inaccurate';
   }
   if (previousFix === null) {

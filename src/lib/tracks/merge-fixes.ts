@@ -32,12 +32,21 @@ export type MergeResult = {
 };
 
 /** Drops the pending mark and held fixes that a kept fix has superseded. */
-function getRemainingState(filter: FixFilter): FilterState {
-  const { pendingMark, heldFixes, previousFix } = filter;
+function getRemainingState(
+  filter: FixFilter,
+  storedFixes: StoredFix[],
+): FilterState {
+  const { pendingMark, heldFixes, previousFix, importId } = filter;
   const previousTs = previousFix?.timestamp ?? 0;
+  // A dropped fix that is delivered again has already passed on its mark.
+  const isMarkPending =
+    pendingMark !== null &&
+    pendingMark.afterTs >= previousTs &&
+    !storedFixes.some(
+      fix => fix.importId === importId && fix.timestamp > pendingMark.afterTs,
+    );
   return {
-    pendingMark:
-      pendingMark && pendingMark.afterTs >= previousTs ? pendingMark : null,
+    pendingMark: isMarkPending ? pendingMark : null,
     heldFixes: heldFixes.filter(fix => fix.timestamp > previousTs),
   };
 }
@@ -110,6 +119,6 @@ export function mergeIncomingFixes(
     changedFixes,
     addressSpans,
     counts,
-    state: getRemainingState(filter),
+    state: getRemainingState(filter, storedFixes),
   };
 }

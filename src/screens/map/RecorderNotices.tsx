@@ -43,6 +43,14 @@ export function RecorderNotices() {
   const startRecording = useStartRecording();
   const openSettings = useAction(services.links.openSystemSettings);
 
+  const allowBackground = useAction(async () => {
+    await recorder.requestPermission('background');
+    // The system stops prompting after a refusal.
+    if (recorder.state.getState().permission !== 'background') {
+      await services.links.openSystemSettings();
+    }
+  });
+
   if (hasWriteError) {
     return (
       <Notice
@@ -78,7 +86,7 @@ export function RecorderNotices() {
       <Notice
         name="foregroundOnly"
         icon={ClockIcon}
-        onPress={openSettings.run}
+        onPress={allowBackground.run}
       />
     );
   }
