@@ -1,5 +1,7 @@
 import { openAppDatabase } from '@/db/database';
 import { DEFAULT_STAY_THRESHOLDS } from '@/lib/stays/stay';
+import type { IncomingFix } from '@/lib/tracks/fix';
+import { recordFixes } from '@/location/record-fixes';
 
 import { openNodeConnection } from '../../dev/node/sqlite-connection';
 
@@ -15,4 +17,10 @@ export async function createHistoryContext({
     clock: { getTime: () => TEST_NOW_TS, getTimeZone: () => timeZone },
     getStayThresholds: () => thresholds,
   };
+}
+
+export async function createRecordedHistory(fixes: IncomingFix[]) {
+  const history = await createHistoryContext();
+  await recordFixes(history, fixes);
+  return history;
 }
