@@ -44,7 +44,8 @@ export function addPressListeners(
     // A long touch would otherwise open the browser's menu.
     contextmenu: event => event.originalEvent.preventDefault(),
     click(event) {
-      if (!isLongPress) {
+      const target = event.originalEvent.target as Element;
+      if (!isLongPress && !target.closest('.map-marker')) {
         onPress(convertLatLng(event.latlng));
       }
     },
