@@ -20,12 +20,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    // Never equal to UTC, so that confusing local time with UTC fails a flow.
-    timezoneId: 'Europe/Amsterdam',
-    permissions: ['clipboard-read', 'clipboard-write'],
-    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath,
       // Blocks other hosts. Request interception would too, but it disables the HTTP cache.

@@ -1,7 +1,9 @@
 import {
   test as baseTest,
+  type BrowserContext,
   type ConsoleMessage,
   expect,
+  type Page,
 } from '@playwright/test';
 
 import { type AppDriver, createAppDriver } from './app-driver';
@@ -14,8 +16,6 @@ import {
 export { expect };
 
 type Fixtures = {
-  /** Console errors and warnings, page errors and external requests. Any entry fails the flow. */
-  browserProblems: string[];
   simulator: SimulatorDriver;
   map: MapDriver;
   app: AppDriver;
@@ -35,30 +35,52 @@ function isExternalUrl({ hostname }: URL) {
   return hostname !== '' && hostname !== '127.0.0.1';
 }
 
-export const test = baseTest.extend<Fixtures>({
-  browserProblems: [
-    async ({ context }, provide) => {
-      const problems: string[] = [];
-      context.on('console', message => {
-        if (isProblemMessage(message)) {
-          problems.push(`Console ${message.type()}: ${message.text()}`);
-        }
-      });
-      context.on('weberror', webError => {
-        problems.push(`Page error: ${webError.error().stack}`);
-      });
-      context.on('request', request => {
-        if (isExternalUrl(new URL(request.url()))) {
-          problems.push(`External request: ${request.url()}`);
-        }
-      });
+function collectProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('console', message => {
+    if (isProblemMessage(message)) {
+      problems.push(`Console ${message.type()}: ${message.text()}`);
+    }
+  });
+  page.on('pageerror', error => problems.push(`Page error: ${error.stack}`));
+  page.on('request', request => {
+    if (isExternalUrl(new URL(request.url()))) {
+      problems.push(`External request: ${request.url()}`);
+    }
+  });
+  return problems;
+}
 
-      await provide(problems);
-
-      expect(problems).toEqual([]);
+export const test = baseTest.extend<Fixtures, { profile: BrowserContext }>({
+  // One profile for each worker keeps compiled code cached, and stores SQLite much
+  // faster than an incognito context. Opening the app resets the install.
+  profile: [
+    async ({ playwright, launchOptions }, provide, { project }) => {
+      const context = await playwright.chromium.launchPersistentContext('', {
+        ...launchOptions,
+        baseURL: project.use.baseURL,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        // Never equal to UTC, so that confusing local time with UTC fails a flow.
+        timezoneId: 'Europe/Amsterdam',
+        permissions: ['clipboard-read', 'clipboard-write'],
+        reducedMotion: 'reduce',
+      });
+      await provide(context);
+      await context.close();
     },
-    { auto: true },
+    { scope: 'worker' },
   ],
+
+  /** A console error or warning, a page error or an external request fails the flow. */
+  async page({ profile }, provide) {
+    const page = await profile.newPage();
+    const problems = collectProblems(page);
+    await provide(page);
+    await page.close();
+    expect(problems).toEqual([]);
+  },
+
   simulator: ({ page }, provide) => provide(createSimulatorDriver(page)),
   map: ({ page }, provide) => provide(createMapDriver(page)),
   app: ({ page }, provide) => provide(createAppDriver(page)),
