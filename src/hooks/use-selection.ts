@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { SqlSession } from '@/db/database';
 import { readFixAfter, readFixAtOrBefore } from '@/db/fixes';
+import { i18n } from '@/i18n/i18n';
 import { moveSelectionEdge, type SelectionEdge } from '@/lib/time/selection';
 import type { TimeWindow } from '@/lib/time/time-window';
 
-import { useAction } from './use-action';
+import { showToastMessage } from './toasts';
 import { useRuntime } from './use-runtime';
 
 /** The nearest arrival or departure strictly after timestamp, or strictly before it. */
@@ -30,19 +32,31 @@ export type SelectionControls = ReturnType<typeof useSelection>;
 /** The trimmed part of extent. It is cleared when resetKey changes. */
 export function useSelection(extent: TimeWindow | null, resetKey: string) {
   const { database } = useRuntime();
-  const [window, setWindow] = useState<TimeWindow | null>(null);
-  const [currentKey, setCurrentKey] = useState(resetKey);
-  if (resetKey !== currentKey) {
-    setCurrentKey(resetKey);
-    setWindow(null);
+  const [store] = useState(() =>
+    createStore<{ key: string; window: TimeWindow | null }>(() => ({
+      key: resetKey,
+      window: null,
+    })),
+  );
+  const window = useStore(store, state =>
+    state.key === resetKey ? state.window : null,
+  );
+  useEffect(() => store.setState({ window: null }), [store, resetKey]);
+
+  function setWindow(newWindow: TimeWindow | null) {
+    store.setState({ key: resetKey, window: newWindow });
   }
 
-  const step = useAction(
-    async ({ edge, direction }: { edge: SelectionEdge; direction: 1 | -1 }) => {
-      if (extent) {
-        const selection = window ?? extent;
+  function stepEdge(edge: SelectionEdge, direction: 1 | -1) {
+    if (!extent) {
+      return;
+    }
+    // Transactions run in order, so each of several quick taps starts where the last one ended.
+    database
+      .runTransaction(async transaction => {
+        const selection = store.getState().window ?? extent;
         const timestamp = await readAdjacentFixTs(
-          database,
+          transaction,
           selection[edge],
           direction,
         );
@@ -54,15 +68,14 @@ export function useSelection(extent: TimeWindow | null, resetKey: string) {
             extent,
           ),
         );
-      }
-    },
-  );
+      })
+      .catch(() => showToastMessage('error', i18n.t('errors.readTitle')));
+  }
 
   return {
     /** Null while nothing is trimmed. */
     window,
     setWindow,
-    stepEdge: (edge: SelectionEdge, direction: 1 | -1) =>
-      step.run({ edge, direction }),
+    stepEdge,
   };
 }
