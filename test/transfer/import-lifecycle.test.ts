@@ -1,3 +1,7 @@
+import { writeCachedAddress } from '@/db/address-cache';
+import { saveAddressSpan } from '@/db/address-spans';
+import { readDatabaseSizeBytes } from '@/db/storage';
+import { getAddressKey } from '@/lib/geo/coordinates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
 import { mergeStagedImport } from '@/location/import/merge-import';
 import {
@@ -131,6 +135,39 @@ describe('undo', () => {
     await undoNewestImport();
 
     expect(await dumpHistory(history)).toEqual(initialDump);
+  });
+
+  test('removes addresses that were looked up for imported stays', async () => {
+    const times = [START_TS - DAY_MS, START_TS - DAY_MS + HOUR_MS];
+    await importContents(
+      history,
+      createGpx(times.map(time => createPoint(time, 9000))),
+    );
+    const stay = (await readAllStays(history))[0]!;
+    const address = 'Calle Mayor 1';
+    await history.database.runTransaction(async transaction => {
+      await saveAddressSpan(transaction, { ...stay, address, importId: null });
+      await writeCachedAddress(transaction, {
+        key: getAddressKey(stay),
+        address,
+        fetchedAt: START_TS,
+      });
+    });
+
+    await undoNewestImport();
+
+    expect(await dumpHistory(history)).toEqual(initialDump);
+  });
+
+  test('returns the space that the import took', async () => {
+    const expectedSizeBytes = await readDatabaseSizeBytes(history.database);
+    await importContents(history, LONG_GPX);
+
+    await undoNewestImport();
+
+    expect(await readDatabaseSizeBytes(history.database)).toBe(
+      expectedSizeBytes,
+    );
   });
 
   test('keeps an earlier import of several files', async () => {

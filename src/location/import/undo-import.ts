@@ -1,6 +1,8 @@
+import { deleteUnusedAddresses } from '@/db/address-cache';
 import type { AppDatabase, SqlSession, SqlTransaction } from '@/db/database';
 import {
   deleteImportedRoutes,
+  deleteOrphanedAddressSpans,
   type ImportRow,
   readImportedPlaceIds,
   readNewestImport,
@@ -46,15 +48,20 @@ export async function revertImport(
   { id, sourceWindows, settingChanges }: UndoPlan,
   onProgress?: ProgressListener,
 ) {
+  const { database } = history;
   // If storage is full, this frees the space that the other steps need.
-  await clearStagedFixes(history.database);
+  await clearStagedFixes(database);
   for (const [sourceIndex, window] of sourceWindows.entries()) {
     const importId = id + sourceIndex;
-    await deleteImportedLists(history.database, importId);
+    await deleteImportedLists(database, importId);
     if (window) {
       await deleteImportedFixes(history, importId, window, fraction =>
         onProgress?.((sourceIndex + fraction) / sourceWindows.length),
       );
+      await database.runTransaction(async transaction => {
+        await deleteOrphanedAddressSpans(transaction, window);
+        await deleteUnusedAddresses(transaction);
+      });
     }
   }
   const inverseChanges = settingChanges.map(invertSettingChange);

@@ -1,13 +1,12 @@
 import { hasValidCoordinates } from '@/lib/geo/coordinates';
 import type { IncomingFix } from '@/lib/tracks/fix';
+import { MAX_ACCURACY_M } from '@/lib/tracks/fix-filter';
 import { isPlausibleFixTime } from '@/lib/tracks/merge-fixes';
 
 import type { FilePoint, RecordSink } from '../readers/reader';
 import type { TimeResolver } from '../values/time-resolver';
 import { estimateTimestamp, type ParsedTime } from '../values/times';
 import { createFileSummary } from './file-summary';
-
-const MAX_ACCURACY_M = 100;
 
 /** Recorders write -1 for an unknown accuracy or speed. */
 function discardNegative(value: number | null = null) {
