@@ -13,11 +13,9 @@ import { findTownAddress } from '../town/addresses';
 import { BUSINESSES } from '../town/businesses';
 import { convertToTownPoint, TOWN_CENTER } from '../town/geometry';
 
-export type LookupMode = 'working' | 'empty' | 'failing';
+type LookupMode = 'working' | 'empty' | 'failing';
 
 export type LookupModes = Record<'address' | 'nearby' | 'imagery', LookupMode>;
-
-export type LookupStandIns = ReturnType<typeof createLookupStandIns>;
 
 const TOWN_RADIUS_M = 8000;
 /** Results overshoot the radius, as those of a bounding-box search do. */

@@ -27,7 +27,7 @@ export function measurePlanarDistanceM(from: TownPoint, to: TownPoint) {
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
-export function interpolatePoint(
+function interpolatePoint(
   from: TownPoint,
   to: TownPoint,
   fraction: number,

@@ -15,7 +15,7 @@ export const VENUES = {
   pub: warpGridPoint([11.5, 12.14]),
   diner: warpGridPoint([21.12, 19.5]),
   cinema: warpGridPoint([20.88, 14.5]),
-  grocer: warpGridPoint([13.5, 17.12]),
+  grocer: warpGridPoint([10.5, 17.12]),
   supermarket: warpGridPoint([31.5, 23.12]),
   market: warpGridPoint([17.5, 14.1]),
   library: warpGridPoint([14.88, 18.5]),

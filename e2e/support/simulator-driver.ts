@@ -8,7 +8,7 @@ import type {
 import type { DeviceState } from '../../dev/web/simulator/simulator';
 
 /** Where the clock starts unless a flow passes another time: a Friday evening. */
-export const DEFAULT_NOW = '2026-06-12T18:30:00+02:00';
+const DEFAULT_NOW = '2026-06-12T18:30:00+02:00';
 
 type OpenOptions = { now?: string };
 

@@ -93,6 +93,7 @@ export function SimulatorPanel({ simulator }: SectionProps) {
   return (
     <>
       <h2>Simulator</h2>
+      <p>Runs in one browser tab at a time.</p>
       <LocationSection simulator={simulator} />
       <NetworkSection simulator={simulator} />
       {lastUrl && (

@@ -81,9 +81,9 @@
     }
   }
 
-  & output:not(:empty) {
+  & :is(p, output:not(:empty)) {
     display: block;
-    margin-top: 6px;
+    margin: 4px 0 0;
     color: var(--panel-muted-text);
     font-size: 13px;
   }
