@@ -1,21 +1,19 @@
 import fc from 'fast-check';
 
-import { readStoredFixes } from '@/db/fixes';
 import { readNamedPlaces } from '@/db/places';
 import { readSavedRoutes, renameSavedRoute } from '@/db/saved-routes';
-import { UNBOUNDED_WINDOW } from '@/lib/time/time-window';
 import { deleteAllTables } from '@/location/delete-history';
 import { markPause, recordFixes } from '@/location/record-fixes';
 
 import type { NodeHistory } from '../../dev/node/history';
 import { TEST_NOW_TS } from '../support/history-context';
-import { traceArbitrary } from './support/arbitraries';
+import { recordingArbitrary } from '../support/fixes';
+import { listStays, listStoredFixes } from '../support/tables';
 import { createWalk, recordDay, START_TS } from './support/fixtures';
 import {
   dumpHistory,
   importContents,
   openTestHistory,
-  readAllStays,
   readContent,
   writeBackupText,
 } from './support/history';
@@ -25,8 +23,8 @@ const LOCAL_KEYS = ['id', 'importId', 'placeId', 'lastBackupTs'];
 /** Everything that a backup preserves, without the values that are local to a phone. */
 async function readOwnerData(history: NodeHistory) {
   const data = {
-    fixes: await readStoredFixes(history.database, UNBOUNDED_WINDOW, 10_000),
-    stays: await readAllStays(history),
+    fixes: await listStoredFixes(history),
+    stays: await listStays(history),
     routes: await readSavedRoutes(history.database),
     places: await readNamedPlaces(history.database),
     settings: history.settings.getState(),
@@ -64,7 +62,7 @@ const settingsArbitrary = fc.record({
 test('export, delete all and import restores fixes, stays, routes, places and settings', async () => {
   await fc.assert(
     fc.asyncProperty(
-      traceArbitrary,
+      recordingArbitrary,
       settingsArbitrary,
       async (trace, settings) => {
         const history = await openTestHistory();
@@ -82,7 +80,6 @@ test('export, delete all and import restores fixes, stays, routes, places and se
         expect(await readOwnerData(history)).toEqual(expectedData);
       },
     ),
-    { seed: 1, numRuns: 30 },
   );
 });
 

@@ -90,7 +90,6 @@ const REPLACEMENT_TOKENS = [
   '1e999',
   '9007199254740993',
 ];
-const PARAMETERS = { seed: 1, numRuns: 80 };
 
 function mutateBytes(bytes: Uint8Array) {
   const editArbitrary = fc.tuple(
@@ -151,10 +150,7 @@ test.each(Object.keys(TEXTS_BY_FORMAT) as (keyof typeof TEXTS_BY_FORMAT)[])(
       mutateTokens(text),
     );
 
-    await fc.assert(
-      fc.asyncProperty(fileArbitrary, expectResultOrRefusal),
-      PARAMETERS,
-    );
+    await fc.assert(fc.asyncProperty(fileArbitrary, expectResultOrRefusal));
   },
 );
 
@@ -164,8 +160,5 @@ test('a corrupted zip ends in a result or a named refusal', async () => {
     { mtime: START_TS },
   );
 
-  await fc.assert(
-    fc.asyncProperty(mutateBytes(zip), expectResultOrRefusal),
-    PARAMETERS,
-  );
+  await fc.assert(fc.asyncProperty(mutateBytes(zip), expectResultOrRefusal));
 });

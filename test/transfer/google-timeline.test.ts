@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
 
+import { listStays } from '../support/tables';
 import { MADRID, START_TS } from './support/fixtures';
 import {
   importContents,
   openTestHistory,
-  readAllStays,
   readContent,
 } from './support/history';
 
@@ -100,7 +100,7 @@ describe('Android', () => {
       addedCount: 1,
       skippedCounts: { covered: 4 },
     });
-    expect(await readAllStays(history)).toMatchObject([
+    expect(await listStays(history)).toMatchObject([
       { ...MADRID, startTs: START_TS, endTs: START_TS + HOUR_MS },
     ]);
   });

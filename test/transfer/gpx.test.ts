@@ -8,7 +8,8 @@ import { recordFixes } from '@/location/record-fixes';
 import { exportGpx } from '@/transfer/writers/gpx';
 
 import type { NodeHistory } from '../../dev/node/history';
-import { traceArbitrary } from './support/arbitraries';
+import { recordingArbitrary } from '../support/fixes';
+import { listStays } from '../support/tables';
 import { createExportRecorder } from './support/files';
 import {
   createGpx,
@@ -23,7 +24,6 @@ import {
   importContents,
   measureHistory,
   openTestHistory,
-  readAllStays,
   readContent,
 } from './support/history';
 
@@ -138,7 +138,7 @@ describe('reading', () => {
       createGpx([createPoint(START_TS, 0), createPoint(endTs, 0)]),
     );
 
-    expect(await readAllStays(history)).toMatchObject([
+    expect(await listStays(history)).toMatchObject([
       { startTs: START_TS, endTs },
     ]);
   });
@@ -172,16 +172,16 @@ describe('two records of one walk', () => {
 describe('export', () => {
   test('any recorded history imports back with the same distance', async () => {
     await fc.assert(
-      fc.asyncProperty(traceArbitrary, async trace => {
+      fc.asyncProperty(recordingArbitrary, async trace => {
         const history = await openTestHistory();
         await recordFixes(history, trace);
+        const { distanceMm, fixCount } = await measureHistory(history);
+        fc.pre(fixCount > 0);
 
         const totals = await measureImport(await writeGpxText(history));
 
-        const { distanceMm, fixCount } = await measureHistory(history);
         expect(totals).toMatchObject({ distanceMm, fixCount });
       }),
-      { seed: 1, numRuns: 60 },
     );
   });
 
@@ -196,7 +196,7 @@ describe('export', () => {
 
     await importContents(copy, await writeGpxText(history));
 
-    expect(await readAllStays(copy)).toMatchObject([
+    expect(await listStays(copy)).toMatchObject([
       { lat: 40, endTs: START_TS + HOUR_MS },
       { lat: 41, endTs: START_TS + 2 * HOUR_MS },
     ]);

@@ -13,6 +13,7 @@ import { recordFixes } from '@/location/record-fixes';
 import { JobCancelledError } from '@/transfer/job';
 
 import type { NodeHistory } from '../../dev/node/history';
+import { listStays } from '../support/tables';
 import { createFile } from './support/files';
 import {
   createForeignBackup,
@@ -27,7 +28,6 @@ import {
   importContents,
   measureHistory,
   openTestHistory,
-  readAllStays,
 } from './support/history';
 
 const LONG_GPX = createGpx(createWalk(START_TS - 10 * DAY_MS, 2500));
@@ -69,14 +69,14 @@ describe("a file's first fix", () => {
   });
 
   test('is a break after a longer gap, so no stay reaches across it', async () => {
-    const expectedStays = await readAllStays(history);
+    const expectedStays = await listStays(history);
 
     await importContents(
       history,
       createGpx([createPoint(lastRecordedTs + HOUR_MS, 400)]),
     );
 
-    expect(await readAllStays(history)).toEqual(expectedStays);
+    expect(await listStays(history)).toEqual(expectedStays);
   });
 });
 
@@ -143,7 +143,7 @@ describe('undo', () => {
       history,
       createGpx(times.map(time => createPoint(time, 9000))),
     );
-    const stay = (await readAllStays(history))[0]!;
+    const stay = (await listStays(history))[0]!;
     const address = 'Calle Mayor 1';
     await history.database.runTransaction(async transaction => {
       await saveAddressSpan(transaction, { ...stay, address, importId: null });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
 
+import { listStays } from '../support/tables';
 import {
   createPoint,
   createRecords,
@@ -13,7 +14,6 @@ import {
   importContents,
   measureHistory,
   openTestHistory,
-  readAllStays,
   readContent,
 } from './support/history';
 
@@ -75,7 +75,7 @@ describe('Records', () => {
     const walk = createWalk(START_TS, 9000);
     const [shuffledWalk] = fc.sample(
       fc.shuffledSubarray(walk, { minLength: walk.length }),
-      { seed: 1, numRuns: 1 },
+      1,
     );
 
     const { fixes } = await readContent(createRecords(shuffledWalk!));
@@ -94,7 +94,7 @@ describe('Records', () => {
 
     await importContents(history, createRecords(points));
 
-    expect(await readAllStays(history)).toMatchObject([
+    expect(await listStays(history)).toMatchObject([
       { startTs: START_TS, endTs: START_TS + 8 * HOUR_MS },
     ]);
   });
@@ -145,7 +145,7 @@ describe('monthly files', () => {
 
       await importContents(history, createMonth(location));
 
-      expect(await readAllStays(history)).toMatchObject([
+      expect(await listStays(history)).toMatchObject([
         { startTs: START_TS, endTs: START_TS + HOUR_MS, address },
       ]);
     },
@@ -208,7 +208,7 @@ describe('monthly files', () => {
       createMonth({ address: 'Calle Mayor 1' }),
     );
 
-    expect(await readAllStays(history)).toMatchObject([
+    expect(await listStays(history)).toMatchObject([
       { address: 'Calle Mayor 1' },
     ]);
     expect((await measureHistory(history)).distanceMm / 1000).toBeCloseTo(

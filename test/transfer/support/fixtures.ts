@@ -7,10 +7,12 @@ import type { IncomingFix } from '@/lib/tracks/fix';
 import { markPause, recordFixes } from '@/location/record-fixes';
 
 import type { NodeHistory } from '../../../dev/node/history';
+import { createFix } from '../../support/fixes';
 import { openTestHistory, writeBackupText } from './history';
 
 /** 12:00 in Madrid. */
 export const START_TS = Date.parse('2024-06-15T10:00:00Z');
+/** West of Greenwich and ahead of UTC, so a lost sign or zone shows. */
 export const MADRID = { lat: 40.42, lon: -3.7 };
 
 export function createPoint(
@@ -18,20 +20,14 @@ export function createPoint(
   northM: number,
   overrides: Partial<IncomingFix> = {},
 ): IncomingFix {
-  return {
-    kind: 'point',
+  return createFix(0, 0, {
     arrivedTs: timestamp,
     timestamp,
     lat: MADRID.lat + northM / METRES_PER_DEGREE,
     lon: MADRID.lon,
     utcOffsetMin: 120,
-    accuracyM: 10,
-    speedMps: null,
-    altitudeM: null,
-    source: 'bg',
-    mark: null,
     ...overrides,
-  };
+  });
 }
 
 /** Points 100 m and one minute apart. */
@@ -77,7 +73,10 @@ export async function recordDay(history: NodeHistory, dayIndex: number) {
   const startTs = START_TS + dayIndex * DAY_MS;
   const northM = dayIndex * 5000;
   const stay = [-18, -9].map(minutes =>
-    createPoint(startTs + minutes * MINUTE_MS, northM),
+    createPoint(startTs + minutes * MINUTE_MS, northM, {
+      altitudeM: -12.25,
+      source: 'fg',
+    }),
   );
   const { lat, lon, arrivedTs } = stay[0]!;
   await recordFixes(history, [...stay, ...createWalk(startTs, 5, northM)]);

@@ -1,4 +1,3 @@
-import { readOverlappingStays } from '@/db/stays';
 import { takeStagedFixes } from '@/db/staged-fixes';
 import { measureWindow } from '@/db/tracks';
 import { UNBOUNDED_WINDOW } from '@/lib/time/time-window';
@@ -10,6 +9,7 @@ import { exportBackup } from '@/transfer/writers/backup';
 import { type NodeHistory, openNodeHistory } from '../../../dev/node/history';
 import { openNodeConnection } from '../../../dev/node/sqlite-connection';
 import { TEST_NOW_TS } from '../../support/history-context';
+import { readTables } from '../../support/tables';
 import { createExportRecorder, createFile } from './files';
 
 export function openTestHistory(connection = openNodeConnection()) {
@@ -44,22 +44,11 @@ export async function writeBackupText(history: NodeHistory) {
   return files.output.text;
 }
 
-export function readAllStays({ database }: NodeHistory) {
-  return readOverlappingStays(database, UNBOUNDED_WINDOW);
-}
-
 export function measureHistory({ database }: NodeHistory) {
   return measureWindow(database, UNBOUNDED_WINDOW);
 }
 
 /** The settings and every row of every table. */
 export async function dumpHistory({ database, settings }: NodeHistory) {
-  const dump: Record<string, unknown> = { settings: settings.getState() };
-  const tables = await database.execute(
-    "SELECT name FROM sqlite_master WHERE type = 'table'",
-  );
-  for (const [name] of tables) {
-    dump[String(name)] = await database.execute(`SELECT * FROM ${name}`);
-  }
-  return dump;
+  return { ...(await readTables(database)), settings: settings.getState() };
 }
