@@ -12,7 +12,9 @@ async function auditScreen(landmark: Locator) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     // Legacy mode saves opening a page for each run; the app has no cross-origin frame.
-    const builder = new AxeBuilder({ page }).setLegacyMode();
+    const builder = new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode();
     if (colorScheme === 'dark') {
       builder.withRules('color-contrast');
     }

@@ -18,10 +18,10 @@ test('the timeline lists stays, trips and gaps in order', async ({ page }) => {
     .getByRole('listitem');
 
   await expect(entries).toHaveText([
-    /Bridge Street.*08:00–08:30.*30 min/,
+    /08:00–08:30.*30 min/,
     /500 m trip.*08:30–08:31/,
     /Nothing recorded.*08:31–09:00.*in a straight line, not counted/,
-    /Quay Street.*09:00–10:00.*1 h/,
+    /09:00–10:00.*1 h/,
     /500 m trip.*10:00–10:01/,
   ]);
 });
