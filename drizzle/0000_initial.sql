@@ -45,6 +45,7 @@ CREATE TABLE `hour_summaries` (
 	`fine_vertex_count` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `hour_summaries_totals` ON `hour_summaries` (`hour_ts`,`fix_count`,`distance_mm`,`moving_ms`,`medium_vertex_count`,`fine_vertex_count`);--> statement-breakpoint
 CREATE TABLE `imports` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,

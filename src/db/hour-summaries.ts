@@ -58,7 +58,8 @@ export async function sumHourSummaries(
   const [row] = await session.execute(
     `SELECT total(fix_count), total(distance_mm), total(moving_ms),
        total(medium_vertex_count), total(fine_vertex_count)
-     FROM hour_summaries WHERE hour_ts BETWEEN ? AND ?`,
+     FROM hour_summaries INDEXED BY hour_summaries_totals
+     WHERE hour_ts BETWEEN ? AND ?`,
     [window.startTs, window.endTs],
   );
   const [fixCount, distanceMm, movingMs, mediumVertexCount, fineVertexCount] =

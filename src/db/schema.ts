@@ -31,19 +31,33 @@ export const fixes = sqliteTable('fixes', {
 });
 
 /** Derived from fixes: one row for each UTC hour in which a fix arrived. */
-export const hourSummaries = sqliteTable('hour_summaries', {
-  hourTs: integer('hour_ts').primaryKey(),
-  fixCount: integer('fix_count').notNull(),
-  distanceMm: integer('distance_mm').notNull(),
-  movingMs: integer('moving_ms').notNull(),
-  /** The stay detector's state after the hour's last fix, as JSON. */
-  cluster: text('cluster').notNull(),
-  coarseLine: text('coarse_line').notNull(),
-  mediumLine: text('medium_line').notNull(),
-  fineLine: text('fine_line').notNull(),
-  mediumVertexCount: integer('medium_vertex_count').notNull(),
-  fineVertexCount: integer('fine_vertex_count').notNull(),
-});
+export const hourSummaries = sqliteTable(
+  'hour_summaries',
+  {
+    hourTs: integer('hour_ts').primaryKey(),
+    fixCount: integer('fix_count').notNull(),
+    distanceMm: integer('distance_mm').notNull(),
+    movingMs: integer('moving_ms').notNull(),
+    /** The stay detector's state after the hour's last fix, as JSON. */
+    cluster: text('cluster').notNull(),
+    coarseLine: text('coarse_line').notNull(),
+    mediumLine: text('medium_line').notNull(),
+    fineLine: text('fine_line').notNull(),
+    mediumVertexCount: integer('medium_vertex_count').notNull(),
+    fineVertexCount: integer('fine_vertex_count').notNull(),
+  },
+  table => [
+    // A covering index, so that adding up hours does not read their lines.
+    index('hour_summaries_totals').on(
+      table.hourTs,
+      table.fixCount,
+      table.distanceMm,
+      table.movingMs,
+      table.mediumVertexCount,
+      table.fineVertexCount,
+    ),
+  ],
+);
 
 /** Derived from fixes, address spans and places. */
 export const stays = sqliteTable(

@@ -1,5 +1,6 @@
 // Operations on the database file as a whole.
 import type { AppDatabase, SqlSession, SqlTransaction } from './database';
+import { releaseFreePages } from './free-pages';
 import {
   engineState,
   imports,
@@ -31,8 +32,12 @@ export async function clearNonHistoryTables(transaction: SqlTransaction) {
   transaction.publishChange({ topic: 'imports' });
 }
 
-/** Rewrites the file and empties its journal, so neither keeps a copy of a deleted row. */
-export async function eraseDeletedContent(database: AppDatabase) {
+/**
+ * secure_delete zeroes a deleted row, but not the copies that rebalancing left in
+ * other pages. Only VACUUM removes those; it needs free space, so that is released first.
+ */
+export async function eraseDeletedRows(database: AppDatabase) {
+  await releaseFreePages(database);
   await database.execute('VACUUM');
   await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }

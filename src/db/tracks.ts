@@ -14,14 +14,16 @@ import {
   simplifySegments,
 } from '@/lib/tracks/simplification';
 import { sumSteps } from '@/lib/tracks/step';
-import type { Track, TrackSegment, TrackTotals } from '@/lib/tracks/track';
+import {
+  MAX_TRACK_VERTEX_COUNT,
+  type Track,
+  type TrackSegment,
+  type TrackTotals,
+} from '@/lib/tracks/track';
 
 import type { SqlSession } from './database';
 import { readFirstOverlappingFix, readFixAtOrBefore, readFixes } from './fixes';
 import { readHourLines, sumHourSummaries } from './hour-summaries';
-
-/** The map draws each vertex twice, for the line and its casing. */
-const MAX_TRACK_VERTEX_COUNT = 2500;
 
 type WindowParts = NonNullable<Awaited<ReturnType<typeof readWindowParts>>>;
 
@@ -103,7 +105,7 @@ function chooseLineDetail(
   { innerSums }: WindowParts,
   maxVertexCount: number,
 ): LineDetail {
-  if (innerSums.fineVertexCount <= maxVertexCount) {
+  if (innerSums.fineVertexCount <= maxVertexCount / 2) {
     return 'fine';
   }
   return innerSums.mediumVertexCount <= maxVertexCount ? 'medium' : 'coarse';
@@ -123,7 +125,7 @@ async function readSimplifiedSegments(
     ...(await readHourLines(session, parts.innerHours, detail)),
     detachFirstVertex(simplifyFixes(parts.tailFixes)),
   ]);
-  return limitVertexCount(segments, maxVertexCount, toleranceM);
+  return limitVertexCount(segments, maxVertexCount);
 }
 
 /** Counts each step whose two ends lie in window. */
@@ -146,8 +148,9 @@ export async function readTrack(
     return { totals: await readEmptyTotals(session, window), segments: [] };
   }
   const totals = sumWindowParts(parts);
+  // Detailed lines leave half of the limit for their casing.
   const segments =
-    totals.fixCount <= maxVertexCount
+    totals.fixCount <= maxVertexCount / 2
       ? splitIntoSegments(await readFixes(session, parts.arrivals))
       : await readSimplifiedSegments(session, parts, maxVertexCount);
   return { totals, segments };

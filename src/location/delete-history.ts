@@ -15,7 +15,7 @@ import {
 } from '@/db/fixes';
 import { updateRouteAvailability } from '@/db/saved-routes';
 import { updateOpenStay } from '@/db/stays';
-import { clearNonHistoryTables, eraseDeletedContent } from '@/db/storage';
+import { clearNonHistoryTables, eraseDeletedRows } from '@/db/storage';
 import { getWindowFraction, type ProgressListener } from '@/lib/progress';
 
 import { readBatchWindow, updateDerivedData } from './derive-history';
@@ -104,11 +104,12 @@ export async function finishPendingDeletion(
     );
     onProgress?.(getWindowFraction(extent, startTs));
   }
-  await database.runTransaction(deleteUnusedAddresses);
-  await eraseDeletedContent(database);
-  await database.runTransaction(transaction =>
-    deleteEngineState(transaction, 'deletion'),
-  );
+  await database.runTransaction(async transaction => {
+    await deleteUnusedAddresses(transaction);
+    await deleteEngineState(transaction, 'deletion');
+  });
+  // Not resumed at launch: if it exhausted memory, it would do so at every launch.
+  await eraseDeletedRows(database);
 }
 
 export async function deleteHistory(

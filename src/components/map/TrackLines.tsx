@@ -1,7 +1,8 @@
 import { usePalette } from '@/components/ui/theme';
 import { applyOpacity } from '@/lib/theme/palette';
+import { countVertices } from '@/lib/tracks/segments';
 import { splitBySpeedBand } from '@/lib/tracks/speed-bands';
-import type { TrackSegment } from '@/lib/tracks/track';
+import { MAX_TRACK_VERTEX_COUNT, type TrackSegment } from '@/lib/tracks/track';
 
 import { MAP_Z_INDEX, useMapComponents } from './map-context';
 
@@ -17,13 +18,15 @@ export function TrackLines({ segments, isColoredBySpeed = false }: Props) {
   const { Line } = useMapComponents();
   const palette = usePalette();
   const lines = segments.filter(hasLength);
+  const casings =
+    2 * countVertices(lines) <= MAX_TRACK_VERTEX_COUNT ? lines : [];
   const runs = isColoredBySpeed
     ? splitBySpeedBand(lines)
     : lines.map(points => ({ points, color: 'trip' as const }));
 
   return (
     <>
-      {lines.map((points, index) => (
+      {casings.map((points, index) => (
         <Line
           key={index}
           points={points}

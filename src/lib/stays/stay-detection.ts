@@ -1,5 +1,9 @@
-import { type Coordinates, wrapLongitude } from '@/lib/geo/coordinates';
-import { measureDistanceM } from '@/lib/geo/distance';
+import {
+  type Coordinates,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+} from '@/lib/geo/coordinates';
+import { METRES_PER_DEGREE } from '@/lib/geo/distance';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
 import type { TimeWindow } from '@/lib/time/time-window';
 import type { Fix } from '@/lib/tracks/fix';
@@ -36,17 +40,24 @@ export function clusterFixes(
   const closedStays: Cluster[] = [];
   let cluster = initialCluster && { ...initialCluster };
 
-  for (const fix of fixes) {
+  // Runs once for every fix without a JIT, so it avoids iterators and haversine.
+  for (let index = 0; index < fixes.length; index++) {
+    const fix = fixes[index]!;
     const weight = 1 + (fix.timestamp - fix.arrivedTs) / NOMINAL_SAMPLE_MS;
     if (cluster !== null) {
       const isBreak =
         fix.startsSegment || fix.arrivedTs - cluster.endTs > MAX_GAP_IN_STAY_MS;
-      const distanceM = isBreak ? Infinity : measureDistanceM(cluster, fix);
-      if (distanceM <= thresholds.radiusM) {
+      // Over a stay's radius, a flat projection is within centimetres of haversine.
+      const latOffset = fix.lat - cluster.lat;
+      const lonOffset = wrapLongitude(fix.lon - cluster.lon);
+      const eastOffset = lonOffset * Math.cos(fix.lat * RADIANS_PER_DEGREE);
+      const distanceM =
+        METRES_PER_DEGREE *
+        Math.sqrt(latOffset * latOffset + eastOffset * eastOffset);
+      if (!isBreak && distanceM <= thresholds.radiusM) {
         cluster.weight += weight;
         const share = weight / cluster.weight;
-        const lonOffset = wrapLongitude(fix.lon - cluster.lon);
-        cluster.lat += (fix.lat - cluster.lat) * share;
+        cluster.lat += latOffset * share;
         cluster.lon = wrapLongitude(cluster.lon + lonOffset * share);
         cluster.endTs = fix.timestamp;
         cluster.fixCount++;

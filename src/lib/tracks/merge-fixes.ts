@@ -98,7 +98,8 @@ export function mergeIncomingFixes(
     return outcome;
   }
 
-  for (const fix of incomingFixes) {
+  for (let index = 0; index < incomingFixes.length; index++) {
+    const fix = incomingFixes[index]!;
     while (
       windowIndex < windows.length &&
       windows[windowIndex]!.endTs < fix.arrivedTs

@@ -10,8 +10,6 @@ export const LINE_TOLERANCES_M = { fine: 10, medium: 50, coarse: 250 };
 
 export type LineDetail = keyof typeof LINE_TOLERANCES_M;
 
-const MAX_TOLERANCE_M = 1_000_000;
-
 type ProjectedVertex = { x: number; y: number; index: number };
 
 /** Metres east and north; longitude is accumulated so that 180 is no edge. */
@@ -69,18 +67,18 @@ export function simplifySegments(
   return segments.map(segment => simplifySegment(segment, toleranceM));
 }
 
-/** Doubles toleranceM until the segments fit. Every segment keeps its two ends. */
+/** A last resort for a track too dense even when simplified. Every segment keeps its two ends. */
 export function limitVertexCount(
   segments: TrackSegment[],
   maxVertexCount: number,
-  toleranceM: number,
 ): TrackSegment[] {
-  if (
-    countVertices(segments) <= maxVertexCount ||
-    toleranceM > MAX_TOLERANCE_M
-  ) {
+  const stride = Math.ceil(countVertices(segments) / maxVertexCount);
+  if (stride <= 1) {
     return segments;
   }
-  const simplified = simplifySegments(segments, toleranceM * 2);
-  return limitVertexCount(simplified, maxVertexCount, toleranceM * 2);
+  return segments.map(segment =>
+    segment.filter(
+      (_, index) => index % stride === 0 || index === segment.length - 1,
+    ),
+  );
 }

@@ -1,6 +1,9 @@
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { TimeWindow } from '@/lib/time/time-window';
 
+/** The most vertices that a map is given to draw. */
+export const MAX_TRACK_VERTEX_COUNT = 5000;
+
 /** Exact totals of a time window, never computed from simplified lines. */
 export type TrackTotals = {
   fixCount: number;
