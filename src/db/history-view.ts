@@ -1,5 +1,6 @@
 import type { Stay } from '@/lib/stays/stay';
 import type { TimeWindow } from '@/lib/time/time-window';
+import { isLine } from '@/lib/tracks/segments';
 import { createTimeline } from '@/lib/tracks/timeline';
 
 import type { SqlSession } from './database';
@@ -15,7 +16,7 @@ export async function readHistoryView(session: SqlSession, window: TimeWindow) {
   const stays = (await readOverlappingStays(session, window)).filter(
     stay => stay.endTs > window.startTs && stay.startTs < window.endTs,
   );
-  const hasStep = segments.some(segment => segment.length > 1);
+  const hasStep = segments.some(isLine);
   const isEmpty = !hasStep && stays.length === 0;
   return { window, totals, segments, stays, isEmpty };
 }

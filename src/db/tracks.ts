@@ -42,9 +42,13 @@ async function readWindowParts(session: SqlSession, window: TimeWindow) {
     return null;
   }
   const headEndTs = getHourEndTs(firstFix.arrivedTs);
+  const lastHourEndTs = getHourEndTs(lastFix.arrivedTs);
+  const isLastHourWhole = window.endTs >= lastHourEndTs;
   const innerHours = {
     startTs: headEndTs + 1,
-    endTs: getHourStartTs(lastFix.arrivedTs) - 1,
+    endTs: isLastHourWhole
+      ? lastHourEndTs
+      : getHourStartTs(lastFix.arrivedTs) - 1,
   };
   return {
     arrivals: { startTs: firstFix.arrivedTs, endTs: lastFix.arrivedTs },
@@ -61,7 +65,7 @@ async function readWindowParts(session: SqlSession, window: TimeWindow) {
       endTs: Math.min(headEndTs, lastFix.arrivedTs),
     }),
     tailFixes:
-      lastFix.arrivedTs > headEndTs
+      lastFix.arrivedTs > headEndTs && !isLastHourWhole
         ? await readTailFixes(session, lastFix.arrivedTs)
         : [],
     innerHours,

@@ -61,7 +61,7 @@ export function formatTimeSpan(durationMs: number): string {
     return i18n.t('units.minutes', { value: minutes });
   }
   if (hours >= 48) {
-    return i18n.t('units.daysAndHours', {
+    return i18n.t(hours % 24 === 0 ? 'units.days' : 'units.daysAndHours', {
       days: Math.floor(hours / 24),
       hours: hours % 24,
     });

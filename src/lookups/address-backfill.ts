@@ -8,7 +8,7 @@ import type { SettingsStore } from '@/stores/settings';
 import type { AddressResolver } from './address-resolver';
 import type { LookupClient } from './lookup-client';
 
-const IDLE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const IDLE_POLL_INTERVAL_MS = 2 * SECOND_MS;
 const INITIAL_BACKOFF_MS = 5 * SECOND_MS;
 const MAX_BACKOFF_MS = 10 * MINUTE_MS;
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isLine } from '@/lib/tracks/segments';
 import type { TrackSegment } from '@/lib/tracks/track';
 
 import { MAP_Z_INDEX, useMapComponents } from './map-context';
@@ -8,9 +9,10 @@ import { MAP_Z_INDEX, useMapComponents } from './map-context';
 export function TrackEndpoints({ segments }: { segments: TrackSegment[] }) {
   const { t } = useTranslation();
   const { Marker } = useMapComponents();
-  const start = segments[0]?.[0];
-  const end = segments.at(-1)?.at(-1);
-  if (!start || !end || start === end) {
+  const lines = segments.filter(isLine);
+  const start = lines[0]?.[0];
+  const end = lines.at(-1)?.at(-1);
+  if (!start || !end) {
     return null;
   }
   return (

@@ -1,6 +1,6 @@
 import { usePalette } from '@/components/ui/theme';
 import { applyOpacity } from '@/lib/theme/palette';
-import { countVertices } from '@/lib/tracks/segments';
+import { countVertices, isLine } from '@/lib/tracks/segments';
 import { splitBySpeedBand } from '@/lib/tracks/speed-bands';
 import { MAX_TRACK_VERTEX_COUNT, type TrackSegment } from '@/lib/tracks/track';
 
@@ -10,14 +10,12 @@ const LINE_WIDTH = 4.5;
 const CASING_WIDTH = 9;
 const DIMMED_OPACITY = 0.4;
 
-const hasLength = (segment: TrackSegment) => segment.length > 1;
-
 type Props = { segments: TrackSegment[]; isColoredBySpeed?: boolean };
 
 export function TrackLines({ segments, isColoredBySpeed = false }: Props) {
   const { Line } = useMapComponents();
   const palette = usePalette();
-  const lines = segments.filter(hasLength);
+  const lines = segments.filter(isLine);
   const casings =
     2 * countVertices(lines) <= MAX_TRACK_VERTEX_COUNT ? lines : [];
   const runs = isColoredBySpeed
@@ -54,7 +52,7 @@ export function DimmedTrackLines({ segments }: Pick<Props, 'segments'>) {
   const { Line } = useMapComponents();
   const color = applyOpacity(usePalette().trip, DIMMED_OPACITY);
   return segments
-    .filter(hasLength)
+    .filter(isLine)
     .map((points, index) => (
       <Line
         key={index}

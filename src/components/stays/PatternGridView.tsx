@@ -30,12 +30,17 @@ export function PatternGridView({ grid, onPressCell }: Props) {
   function getCellColor(totalMs: number) {
     const intensity = maxMs > minMs ? (totalMs - minMs) / (maxMs - minMs) : 1;
     const opacity =
-      totalMs > 0 ? MIN_OPACITY + (1 - MIN_OPACITY) * intensity : EMPTY_OPACITY;
+      totalMs > 0
+        ? MIN_OPACITY + (1 - MIN_OPACITY) * intensity ** 2
+        : EMPTY_OPACITY;
     return applyOpacity(palette.stay, opacity);
   }
 
   return (
     <View role="group" aria-label={t('stays.pattern.title')}>
+      <AppText variant="small" className="mb-1">
+        {t('stays.pattern.caption')}
+      </AppText>
       {WEEKDAYS_FROM_MONDAY.map(weekday => {
         const weekdayName = formatWeekday(weekday, 'long');
         return (

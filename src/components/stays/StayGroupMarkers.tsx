@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { MAP_Z_INDEX, useMapComponents } from '@/components/map/map-context';
-import { formatTotalHours } from '@/i18n/format';
+import { formatInteger, formatTotalHours } from '@/i18n/format';
 import type { StayGroup } from '@/lib/stays/stay-statistics';
 import { HOUR_MS } from '@/lib/time/durations';
 
@@ -23,7 +23,7 @@ export function StayGroupMarkers({ groups, onPress }: Props) {
         (MAX_DIAMETER - MIN_DIAMETER) * Math.cbrt(group.totalMs / maxMs),
     );
     const hours =
-      group.totalMs < HOUR_MS ? '<1' : Math.round(group.totalMs / HOUR_MS);
+      group.totalMs < HOUR_MS ? '<1' : formatInteger(group.totalMs / HOUR_MS);
     return (
       <Marker
         key={`${group.lat},${group.lon},${diameter},${hours}`}

@@ -56,6 +56,7 @@ export const units = {
   minutes: '{{value}} min',
   hours: '{{value}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  days: '{{days}} d',
   daysAndHours: '{{days}} d {{hours}} h',
   megabytes: '{{value}} MB',
   percent: '{{value}}%',

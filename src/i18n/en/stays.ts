@@ -26,7 +26,11 @@ export const stays = {
     places: 'Places',
     map: 'Map',
   },
-  pattern: { title: 'Time spent by weekday and hour', hoursUnit: 'hours' },
+  pattern: {
+    title: 'Time spent by weekday and hour',
+    caption: 'Time spent by hour. Tap a square to filter.',
+    hoursUnit: 'hours',
+  },
   pin: {
     title: 'Near a pin',
     within: 'Within {{radius}}',

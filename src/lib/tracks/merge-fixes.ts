@@ -98,24 +98,33 @@ export function mergeIncomingFixes(
     return outcome;
   }
 
-  for (let index = 0; index < incomingFixes.length; index++) {
-    const fix = incomingFixes[index]!;
+  function mergeAmongStoredFixes(fix: IncomingFix): FixOutcome {
     while (
       windowIndex < windows.length &&
       windows[windowIndex]!.endTs < fix.arrivedTs
     ) {
       windowIndex++;
     }
-    if (windowIndex === windows.length) {
-      filter.counts[mergeUncoveredFix(fix)]++;
-    } else {
-      const parts = listUncoveredParts(fix, windows, windowIndex);
-      const outcomes = parts.map(mergeUncoveredFix);
-      filter.counts[outcomes.at(-1) ?? 'covered']++;
-    }
+    const parts = listUncoveredParts(fix, windows, windowIndex);
+    return parts.map(mergeUncoveredFix).at(-1) ?? 'covered';
   }
 
   const { changedFixes, counts } = filter;
+  let maxSeenTs = storedFixes.at(-1)?.timestamp ?? 0;
+  for (let index = 0; index < incomingFixes.length; index++) {
+    const fix = incomingFixes[index]!;
+    const { timestamp } = fix;
+    // The common case, a point after everything else, needs no coverage test.
+    const isAppendedPoint =
+      timestamp > maxSeenTs &&
+      fix.kind === 'point' &&
+      storedIndex === storedFixes.length;
+    counts[
+      isAppendedPoint ? filterFix(filter, fix) : mergeAmongStoredFixes(fix)
+    ]++;
+    maxSeenTs = timestamp > maxSeenTs ? timestamp : maxSeenTs;
+  }
+
   return {
     changedFixes,
     addressSpans,

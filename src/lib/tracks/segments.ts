@@ -39,22 +39,32 @@ export function detachFirstVertex([
     : { isContinuation: false, segments: laterSegments };
 }
 
-/** Takes ownership of the parts' arrays. */
+/** Each part is one simplified hour. Takes ownership of the parts' arrays. */
 export function joinTrackParts(parts: TrackPart[]): TrackSegment[] {
   const joinedSegments: TrackSegment[] = [];
+  let lastSegment: TrackSegment | undefined;
   for (const { isContinuation, segments } of parts) {
-    segments.forEach((segment, index) => {
-      const lastSegment = joinedSegments.at(-1);
-      if (index === 0 && isContinuation && lastSegment) {
-        segment.forEach(vertex => lastSegment.push(vertex));
+    for (const segment of segments) {
+      if (lastSegment && isContinuation && segment === segments[0]) {
+        lastSegment.push(...segment);
       } else {
         joinedSegments.push(segment);
+        lastSegment = segment;
       }
-    });
+    }
   }
   return joinedSegments;
 }
 
 export function countVertices(segments: TrackSegment[]): number {
   return segments.reduce((count, segment) => count + segment.length, 0);
+}
+
+/** Leaves out isolated fixes, which draw nothing and may lie far from the rest. */
+export function listLineVertices(segments: TrackSegment[]): TrackSegment {
+  return segments.filter(isLine).flat();
+}
+
+export function isLine(segment: TrackSegment): boolean {
+  return segment.length > 1;
 }

@@ -14,6 +14,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import type { TimeWindow } from '@/lib/time/time-window';
 import { splitAtWindow } from '@/lib/tracks/clipping';
+import { listLineVertices } from '@/lib/tracks/segments';
 import { AppMap } from '@/screens/shared/AppMap';
 import { PlaybackMarker } from '@/screens/shared/Playback';
 import type { Player } from '@/stores/player';
@@ -27,11 +28,14 @@ type Props = {
   bottomInset: number;
 };
 
-/** Fits each range once. An empty one shows where the owner is. */
-function useRangeCamera(view: RangeView | undefined) {
+/** Fits each range above the sheet. An empty one shows where the owner is. */
+function useRangeCamera(view: RangeView | undefined, bottomInset: number) {
   const { recorder } = useRuntime();
   if (view && !view.isEmpty) {
-    return { key: JSON.stringify(view.window), points: view.segments.flat() };
+    return {
+      key: JSON.stringify([view.window, bottomInset]),
+      points: [...listLineVertices(view.segments), ...view.stays],
+    };
   }
   const { position } = recorder.state.getState();
   return {
@@ -47,7 +51,7 @@ export function HistoryMap({ view, selection, player, bottomInset }: Props) {
   const units = useSetting('units');
   const isColoredBySpeed = useSetting('isSpeedColorEnabled');
   const updateSettings = useUpdateSettings();
-  const camera = useRangeCamera(view);
+  const camera = useRangeCamera(view, bottomInset);
   const segments = view?.segments ?? [];
   const { inside, outside } = selection
     ? splitAtWindow(segments, selection)

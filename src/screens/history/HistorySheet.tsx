@@ -21,6 +21,7 @@ import { FootprintsIcon } from '@/components/ui/icons';
 import { useTabBarInset } from '@/components/ui/PillTabBar';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Sheet, SheetHandle } from '@/components/ui/Sheet';
+import { TabBarScrim } from '@/components/ui/TabBarScrim';
 import { useBackButton } from '@/components/ui/use-back-button';
 import type { RangeView, useRangeView } from '@/hooks/use-history';
 import type { usePlayer } from '@/hooks/use-player';
@@ -169,10 +170,7 @@ export function HistorySheet({
           )}
         </BottomSheetScrollView>
       </Sheet>
-      <View
-        className="absolute inset-x-0 bottom-0 bg-card"
-        style={{ height: tabBarInset }}
-      />
+      <TabBarScrim color="card" />
     </>
   );
 }

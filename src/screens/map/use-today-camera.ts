@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { HistoryView } from '@/db/history-view';
 import { useRecorderState } from '@/hooks/use-recorder';
 import type { Coordinates } from '@/lib/geo/coordinates';
+import { listLineVertices } from '@/lib/tracks/segments';
 import type { CameraTarget } from '@/services/map';
 
 /** Fits today's track when there is first something to show; after that, moves only on request. */
@@ -20,7 +21,10 @@ export function useTodayCamera(view: HistoryView | undefined) {
     if (!view || !position) {
       return { key: 'empty', points: [] };
     }
-    return { key: 'today', points: [position, ...view.segments.flat()] };
+    return {
+      key: 'today',
+      points: [position, ...listLineVertices(view.segments), ...view.stays],
+    };
   }
 
   return {

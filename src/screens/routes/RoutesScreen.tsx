@@ -9,6 +9,7 @@ import { PageList } from '@/components/ui/PageList';
 import { useTabBarInset } from '@/components/ui/PillTabBar';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
+import { TabBarScrim } from '@/components/ui/TabBarScrim';
 import { TabPage } from '@/components/ui/TabPage';
 import { useSavedRoutes } from '@/hooks/use-saved-routes';
 import { foldText } from '@/lib/text';
@@ -83,6 +84,7 @@ export function RoutesScreen() {
         }
         bottomInset={tabBarInset}
       />
+      <TabBarScrim color="background" />
       {menuRoute && (
         <RouteMenu route={menuRoute} onClose={() => setMenuRoute(null)} />
       )}

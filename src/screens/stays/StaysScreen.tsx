@@ -5,6 +5,7 @@ import { ShareIcon } from '@/components/ui/icons';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { SearchField } from '@/components/ui/SearchField';
+import { TabBarScrim } from '@/components/ui/TabBarScrim';
 import { TabPage } from '@/components/ui/TabPage';
 import { useExportStaysCsv } from '@/hooks/use-exports';
 import { useStayCriteria, useStayFilterActions } from '@/hooks/use-stay-filter';
@@ -48,10 +49,10 @@ export function StaysScreen({ route }: Props) {
   const header = (
     <View className="gap-2.5 pb-2.5">
       <StayFilterBar withoutAddressCount={overview?.withoutAddressCount ?? 0} />
+      {hasMatches && <StaysViewControl view={view} />}
       {hasMatches && view !== 'map' && (
         <StaySummaryCard summary={overview.summary} grid={overview.grid} />
       )}
-      {hasMatches && <StaysViewControl view={view} />}
     </View>
   );
 
@@ -71,11 +72,14 @@ export function StaysScreen({ route }: Props) {
           <StaysMap criteria={criteria} summary={overview.summary} />
         </>
       ) : (
-        <StayResultList
-          criteria={criteria}
-          isRanked={view === 'places'}
-          header={header}
-        />
+        <>
+          <StayResultList
+            criteria={criteria}
+            isRanked={view === 'places'}
+            header={header}
+          />
+          <TabBarScrim color="background" />
+        </>
       )}
     </TabPage>
   );
