@@ -19,7 +19,7 @@ import { deleteImportedFixes } from '../import-fixes';
 import { applySettingChanges, invertSettingChange } from './setting-changes';
 import { ensureNoActiveImport, removeImport } from './stage-import';
 
-export type LastImport = {
+type LastImport = {
   id: number;
   createdAt: number;
   report: ImportReport;

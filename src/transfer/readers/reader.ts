@@ -17,7 +17,7 @@ export type FilePoint = {
   mark?: IncomingFix['mark'];
 };
 
-export type FileVisit = FilePoint & {
+type FileVisit = FilePoint & {
   endTime: ParsedTime | null;
   address?: string | null;
 };
