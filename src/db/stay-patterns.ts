@@ -1,8 +1,8 @@
+import type { GeoBounds } from '@/lib/geo/bounds';
 import type { StayCriteria } from '@/lib/stays/stay-filter';
 import type { PatternGrid, StayGroup } from '@/lib/stays/stay-statistics';
 import type { ArrivalCount } from '@/lib/stays/usual-arrival';
 import { HOUR_MS, WEEK_MS } from '@/lib/time/durations';
-import type { MapViewport } from '@/services/map';
 
 import type { SqlSession } from './database';
 import {
@@ -92,7 +92,7 @@ export async function groupStaysByCell(
     viewport,
     cellDegrees,
     limit,
-  }: { viewport: MapViewport; cellDegrees: number; limit: number },
+  }: { viewport: GeoBounds; cellDegrees: number; limit: number },
 ): Promise<StayGroup[]> {
   const { sql, params } = buildStayCondition(criteria);
   const { south, north, west, east } = viewport;

@@ -1,13 +1,13 @@
 import { groupStaysByCell } from '@/db/stay-patterns';
+import { type GeoBounds, getLongitudeSpan } from '@/lib/geo/bounds';
 import { RADIANS_PER_DEGREE } from '@/lib/geo/coordinates';
 import { METRES_PER_DEGREE } from '@/lib/geo/distance';
 import type { StayCriteria } from '@/lib/stays/stay-filter';
 import { mergeNearbyGroups } from '@/lib/stays/stay-groups';
-import type { MapViewport } from '@/services/map';
 
 import { useDatabaseQuery } from './use-database-query';
 
-const WORLD: MapViewport = { south: -90, north: 90, west: -180, east: 180 };
+const WORLD: GeoBounds = { south: -90, north: 90, west: -180, east: 180 };
 const EXTENT_CELL_DEGREES = 0.005;
 const CELLS_ACROSS_VIEWPORT = 20;
 const MARKERS_ACROSS_VIEWPORT = 8;
@@ -33,7 +33,7 @@ export function useStayExtent(criteria: StayCriteria) {
 /** The matches in viewport, clustered for its scale. */
 export function useStayGroups(
   criteria: StayCriteria,
-  viewport: MapViewport | null,
+  viewport: GeoBounds | null,
 ) {
   return useDatabaseQuery({
     key: ['stay-groups', criteria, viewport],
@@ -42,8 +42,8 @@ export function useStayGroups(
       if (!viewport) {
         return [];
       }
-      const { south, north, west, east } = viewport;
-      const widthDegrees = west < east ? east - west : east - west + 360;
+      const { south, north } = viewport;
+      const widthDegrees = getLongitudeSpan(viewport);
       const widthM =
         widthDegrees *
         METRES_PER_DEGREE *

@@ -1,19 +1,12 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { GeoBounds } from '@/lib/geo/bounds';
 import type { Coordinates } from '@/lib/geo/coordinates';
 
 export type MapLayer = 'standard' | 'satellite';
 
-/** west is greater than east when the area crosses longitude 180. */
-export type MapViewport = {
-  north: number;
-  south: number;
-  west: number;
-  east: number;
-};
-
 export type CameraTarget = {
-  /** The camera moves only when key changes, so re-rendering never undoes a pan. */
+  /** The camera moves when key changes, and with the insets until the owner pans or zooms. */
   key: string;
   /** Fitted inside the insets. One point is shown at street level; none leaves the camera still. */
   points: Coordinates[];
@@ -27,7 +20,7 @@ export type MapCanvasProps = {
   accessibilityLabel: string;
   onPress?(position: Coordinates): void;
   onLongPress?(position: Coordinates): void;
-  onViewportChange?(viewport: MapViewport): void;
+  onViewportChange?(viewport: GeoBounds): void;
   children?: ReactNode;
 };
 

@@ -2,15 +2,9 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 
 import { Map as LeafletMap } from 'leaflet';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
-import { Appearance } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useIsDarkMode } from '@/components/ui/theme';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { MapCanvasProps } from '@/services/map';
 
@@ -20,11 +14,6 @@ import { PALETTES } from '../basemap/palettes';
 import { getViewport, moveCamera } from './camera';
 import { MapContext } from './map-context';
 import { addPressListeners } from './press-gestures';
-
-/** react-native-web's useColorScheme resubscribes on every render, and can miss a change. */
-function subscribeToAppearance(listener: () => void) {
-  return Appearance.addChangeListener(listener).remove;
-}
 
 function createMap(container: HTMLElement) {
   return new LeafletMap(container, {
@@ -52,13 +41,12 @@ export function MapCanvas({
   children,
 }: MapCanvasProps) {
   const containerRef = useRef<HTMLDivElement>(null);
-  const appliedCameraKey = useRef<string>(null);
+  const appliedFitKey = useRef<string>(null);
+  const overriddenKey = useRef<string>(null);
   const [map, setMap] = useState<LeafletMap | null>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [centralLon, setCentralLon] = useState(0);
-  const colorScheme = useSyncExternalStore(subscribeToAppearance, () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
+  const colorScheme = useIsDarkMode() ? 'dark' : 'light';
   const style = layer === 'satellite' ? layer : colorScheme;
 
   const emitPress = useEffectEvent((position: Coordinates) =>
@@ -67,6 +55,9 @@ export function MapCanvas({
   const emitLongPress = useEffectEvent((position: Coordinates) =>
     onLongPress?.(position),
   );
+  const handleDragStart = useEffectEvent(() => {
+    overriddenKey.current = camera.key;
+  });
   const handleMoveEnd = useEffectEvent((movedMap: LeafletMap) => {
     setCentralLon(Math.round(movedMap.getCenter().lng / 180) * 180);
     onViewportChange?.(getViewport(movedMap));
@@ -79,6 +70,7 @@ export function MapCanvas({
       onPress: emitPress,
       onLongPress: emitLongPress,
     });
+    newMap.on('dragstart', () => handleDragStart());
     newMap.on('moveend', () => handleMoveEnd(newMap));
 
     // A hidden screen has no size, and nothing can be fitted into it.
@@ -103,11 +95,15 @@ export function MapCanvas({
   );
 
   useEffect(() => {
+    const fitKey = [camera.key, insets.top, insets.bottom].join();
     const isPending =
-      camera.key !== appliedCameraKey.current && camera.points.length > 0;
+      fitKey !== appliedFitKey.current &&
+      camera.key !== overriddenKey.current &&
+      camera.points.length > 0;
     if (map && isLaidOut && isPending) {
-      const isAnimated = appliedCameraKey.current !== null;
-      appliedCameraKey.current = camera.key;
+      const isAnimated = appliedFitKey.current !== null;
+      appliedFitKey.current = fitKey;
+      overriddenKey.current = null;
       moveCamera(map, camera.points, { insets, isAnimated });
     }
   }, [map, isLaidOut, camera, insets]);

@@ -1,8 +1,9 @@
 import { latLngBounds, type Map as LeafletMap } from 'leaflet';
 
+import type { GeoBounds } from '@/lib/geo/bounds';
 import { computeCameraBounds } from '@/lib/geo/bounds';
 import type { Coordinates } from '@/lib/geo/coordinates';
-import type { MapCanvasProps, MapViewport } from '@/services/map';
+import type { MapCanvasProps } from '@/services/map';
 
 const PADDING_PX = 36;
 const MIN_VISIBLE_HEIGHT_PX = 60;
@@ -37,7 +38,7 @@ export function moveCamera(
   );
 }
 
-export function getViewport(map: LeafletMap): MapViewport {
+export function getViewport(map: LeafletMap): GeoBounds {
   const bounds = map.getBounds();
   const isWholeWorld = bounds.getEast() - bounds.getWest() >= 360;
   return {

@@ -15,7 +15,7 @@ import { i18n } from '@/i18n/i18n';
 import { getPlaceLabel } from '@/lib/stays/place-label';
 import type { Stay } from '@/lib/stays/stay';
 import { formatHourMinute } from '@/lib/time/time-of-day';
-import type { TimeWindow } from '@/lib/time/time-window';
+import { areWindowsEqual, type TimeWindow } from '@/lib/time/time-window';
 import type { Timeline, TimelineItem } from '@/lib/tracks/timeline';
 
 type Props = {
@@ -103,8 +103,7 @@ export function TimelineList({
   return (
     <View role="list" aria-label={t('timeline.title')}>
       {timeline.items.map(item => {
-        const isSelected =
-          item.startTs === selection?.startTs && item.endTs === selection.endTs;
+        const isSelected = selection && areWindowsEqual(item, selection);
         return (
           <View
             key={item.startTs}

@@ -6,10 +6,9 @@ import type { Stay } from '@/lib/stays/stay';
 
 import { GroundCircle } from './GroundCircle';
 import { MAP_Z_INDEX, useMapComponents } from './map-context';
-import { PlaceNameMarker } from './PlaceNameMarker';
 
-/** Native markers are slow to create, and a named stay takes two. */
-const MAX_STAY_COUNT = 70;
+/** Native markers are slow to create. */
+const MAX_STAY_COUNT = 100;
 const MIN_CIRCLE_RADIUS_M = 40;
 
 /** The longest stay at each location, longest first. */
@@ -55,13 +54,6 @@ function StayMarker({
           <View className="h-[22px] w-[22px] rounded-full border-[3px] border-white bg-stay" />
         </View>
       </Marker>
-      {stay.placeName !== null && (
-        <PlaceNameMarker
-          position={stay}
-          name={stay.placeName}
-          onPress={() => onPress(stay)}
-        />
-      )}
     </>
   );
 }

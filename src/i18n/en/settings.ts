@@ -43,7 +43,8 @@ export const deletion = {
   beforeTitle: 'Delete older history?',
   beforePeriod: 'before {{date}}',
   during: 'on {{times}}',
-  windowMessage:
+  fixesOnly: 'This deletes what was recorded {{period}}: {{fixes}}.',
+  fixesAndStays:
     'This deletes what was recorded {{period}}: {{fixes}} and {{stays}}.',
   nothing: 'Nothing was recorded {{period}}.',
   affectedRoutes_one:

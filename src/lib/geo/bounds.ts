@@ -67,3 +67,19 @@ export function computeCameraBounds(points: Coordinates[]): GeoBounds | null {
     east: wrapLongitude(lon.max),
   };
 }
+
+export function getLongitudeSpan({ west, east }: GeoBounds): number {
+  return west < east ? east - west : east - west + 360;
+}
+
+export function isInsideBounds(
+  { lat, lon }: Coordinates,
+  bounds: GeoBounds,
+): boolean {
+  const eastOffset = (lon - bounds.west + 360) % 360;
+  return (
+    lat >= bounds.south &&
+    lat <= bounds.north &&
+    eastOffset <= getLongitudeSpan(bounds)
+  );
+}

@@ -16,3 +16,7 @@ export function clipWindow(window: TimeWindow, bounds: TimeWindow): TimeWindow {
     endTs: Math.min(window.endTs, bounds.endTs),
   };
 }
+
+export function areWindowsEqual(a: TimeWindow, b: TimeWindow): boolean {
+  return a.startTs === b.startTs && a.endTs === b.endTs;
+}

@@ -1,23 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SpeedLegend } from '@/components/history/SpeedLegend';
 import { useMapTopInset } from '@/components/map/MapTopBar';
-import { StayMarkers } from '@/components/map/StayMarkers';
 import { TrackEndpoints } from '@/components/map/TrackEndpoints';
 import { DimmedTrackLines, TrackLines } from '@/components/map/TrackLines';
 import { GaugeIcon } from '@/components/ui/icons';
 import { Overlay } from '@/components/ui/Overlay';
 import { RoundButton } from '@/components/ui/RoundButton';
 import type { RangeView } from '@/hooks/use-history';
-import { useRuntime } from '@/hooks/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import type { TimeWindow } from '@/lib/time/time-window';
 import { splitAtWindow } from '@/lib/tracks/clipping';
-import { listLineVertices } from '@/lib/tracks/segments';
 import { AppMap } from '@/screens/shared/AppMap';
 import { PlaybackMarker } from '@/screens/shared/Playback';
+import { VisitedPlaces } from '@/screens/shared/VisitedPlaces';
 import type { Player } from '@/stores/player';
+
+import { useHistoryCamera } from './use-history-camera';
 
 const LEGEND_HEIGHT = 28;
 
@@ -28,30 +27,13 @@ type Props = {
   bottomInset: number;
 };
 
-/** Fits each range above the sheet. An empty one shows where the owner is. */
-function useRangeCamera(view: RangeView | undefined, bottomInset: number) {
-  const { recorder } = useRuntime();
-  if (view && !view.isEmpty) {
-    return {
-      key: JSON.stringify([view.window, bottomInset]),
-      points: [...listLineVertices(view.segments), ...view.stays],
-    };
-  }
-  const { position } = recorder.state.getState();
-  return {
-    key: view ? 'empty' : 'loading',
-    points: view && position ? [position] : [],
-  };
-}
-
 export function HistoryMap({ view, selection, player, bottomInset }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const top = useMapTopInset();
   const units = useSetting('units');
   const isColoredBySpeed = useSetting('isSpeedColorEnabled');
   const updateSettings = useUpdateSettings();
-  const camera = useRangeCamera(view, bottomInset);
+  const camera = useHistoryCamera(view, selection);
   const segments = view?.segments ?? [];
   const { inside, outside } = selection
     ? splitAtWindow(segments, selection)
@@ -69,12 +51,7 @@ export function HistoryMap({ view, selection, player, bottomInset }: Props) {
       >
         <DimmedTrackLines segments={outside} />
         <TrackLines segments={inside} isColoredBySpeed={isColoredBySpeed} />
-        {view && (
-          <StayMarkers
-            stays={view.stays}
-            onPress={position => navigation.navigate('Place', { position })}
-          />
-        )}
+        {view && <VisitedPlaces stays={view.stays} />}
         <TrackEndpoints segments={inside} />
         <PlaybackMarker player={player} />
       </AppMap>

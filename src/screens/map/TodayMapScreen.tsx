@@ -26,9 +26,10 @@ import {
   PlaceDetailSheet,
 } from '@/screens/place/PlaceDetailSheet';
 import { AppMap } from '@/screens/shared/AppMap';
+import { NamedPlaceMarkers } from '@/screens/shared/NamedPlaceMarkers';
 
 import { MapButtons } from './MapButtons';
-import { NamedPlaceMarkers, OwnPositionMarker } from './MapMarkers';
+import { OwnPositionMarker } from './OwnPositionMarker';
 import { RecorderNotices } from './RecorderNotices';
 import { RecordingPill } from './RecordingPill';
 import { TodayCard } from './TodayCard';
@@ -81,7 +82,7 @@ export function TodayMapScreen() {
           <TrackLines segments={segments} />
         )}
         <StayMarkers stays={stays} onPress={dropPin} />
-        <NamedPlaceMarkers stays={stays} onPress={dropPin} />
+        <NamedPlaceMarkers onPress={dropPin} />
         <OwnPositionMarker />
         {pin && <PinMarker position={pin} />}
       </AppMap>

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { TrackFigures } from '@/components/history/TrackFigures';
 import { MapBottomPanel } from '@/components/map/MapBottomPanel';
 import { MapTopBar, useMapTopInset } from '@/components/map/MapTopBar';
-import { StayMarkers } from '@/components/map/StayMarkers';
 import { TrackEndpoints } from '@/components/map/TrackEndpoints';
 import { TrackLines } from '@/components/map/TrackLines';
 import { AppText } from '@/components/ui/AppText';
@@ -28,6 +27,7 @@ import type { SavedRoute } from '@/lib/tracks/saved-route';
 import { AppMap } from '@/screens/shared/AppMap';
 import { BackButton } from '@/screens/shared/BackButton';
 import { PlaybackControls, PlaybackMarker } from '@/screens/shared/Playback';
+import { VisitedPlaces } from '@/screens/shared/VisitedPlaces';
 
 import { RouteMenu } from './RouteMenu';
 
@@ -60,18 +60,13 @@ function RouteView({ route }: { route: SavedRoute }) {
       ) : (
         <AppMap
           camera={{
-            key: `${segments.length},${bottom}`,
+            key: view ? 'route' : 'loading',
             points: segments.flat(),
           }}
           insets={{ top, bottom }}
         >
           <TrackLines segments={segments} />
-          {view && (
-            <StayMarkers
-              stays={view.stays}
-              onPress={position => navigation.navigate('Place', { position })}
-            />
-          )}
+          {view && <VisitedPlaces stays={view.stays} />}
           <TrackEndpoints segments={segments} />
           <PlaybackMarker player={player} />
         </AppMap>

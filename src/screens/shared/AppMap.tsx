@@ -1,16 +1,35 @@
+import { createContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMapComponents } from '@/components/map/map-context';
 import { useSetting } from '@/hooks/use-settings';
+import type { GeoBounds } from '@/lib/geo/bounds';
 import type { MapCanvasProps } from '@/services/map';
 
-export function AppMap(
-  props: Omit<MapCanvasProps, 'layer' | 'accessibilityLabel'>,
-) {
+/** What the enclosing map shows. Null until it has been laid out. */
+export const MapViewportContext = createContext<GeoBounds | null>(null);
+
+type Props = Omit<MapCanvasProps, 'layer' | 'accessibilityLabel'>;
+
+export function AppMap({ onViewportChange, ...canvasProps }: Props) {
   const { t } = useTranslation();
   const { Canvas } = useMapComponents();
   const layer = useSetting('mapLayer');
+  const [viewport, setViewport] = useState<GeoBounds | null>(null);
+
+  function handleViewportChange(newViewport: GeoBounds) {
+    setViewport(newViewport);
+    onViewportChange?.(newViewport);
+  }
+
   return (
-    <Canvas layer={layer} accessibilityLabel={t('map.label')} {...props} />
+    <MapViewportContext value={viewport}>
+      <Canvas
+        layer={layer}
+        accessibilityLabel={t('map.label')}
+        onViewportChange={handleViewportChange}
+        {...canvasProps}
+      />
+    </MapViewportContext>
   );
 }

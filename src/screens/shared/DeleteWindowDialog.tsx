@@ -34,7 +34,7 @@ export function DeleteWindowDialog({
   }
 
   const sentences = [
-    t('deletion.windowMessage', {
+    t(counts.stayCount > 0 ? 'deletion.fixesAndStays' : 'deletion.fixesOnly', {
       period,
       fixes: t('counts.fixes', { count: counts.fixCount }),
       stays: t('counts.stays', { count: counts.stayCount }),

@@ -17,9 +17,9 @@ import { useStayFilter, useStayFilterActions } from '@/hooks/use-stay-filter';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { METRES_PER_DEGREE } from '@/lib/geo/distance';
 import { AREA_RADIUS_RANGE_M } from '@/lib/stays/stay-filter';
-import { NamedPlaceMarkers } from '@/screens/map/MapMarkers';
 import { AppMap } from '@/screens/shared/AppMap';
 import { BackButton } from '@/screens/shared/BackButton';
+import { NamedPlaceMarkers } from '@/screens/shared/NamedPlaceMarkers';
 
 /** Points that make the camera show the largest possible circle. */
 function getInitialCameraPoints({ lat, lon }: Coordinates): Coordinates[] {
@@ -66,7 +66,7 @@ export function PinPickerScreen() {
         onPress={movePin}
         onLongPress={movePin}
       >
-        <NamedPlaceMarkers stays={[]} onPress={movePin} />
+        <NamedPlaceMarkers onPress={movePin} />
         {area && (
           <GroundCircle
             center={area.pin}

@@ -8,12 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { useTabBarInset } from '@/components/ui/PillTabBar';
 import { useMeasuredHeight } from '@/hooks/use-measured-height';
 import { useStayExtent, useStayGroups } from '@/hooks/use-stay-groups';
+import type { GeoBounds } from '@/lib/geo/bounds';
 import { measureDistanceM } from '@/lib/geo/distance';
 import { DEFAULT_PLACE_RADIUS_M } from '@/lib/stays/named-place';
 import type { StayCriteria } from '@/lib/stays/stay-filter';
 import type { StayGroup, StaySummary } from '@/lib/stays/stay-statistics';
 import { AppMap } from '@/screens/shared/AppMap';
-import type { CameraTarget, MapViewport } from '@/services/map';
+import type { CameraTarget } from '@/services/map';
 
 export function StaysMap({
   criteria,
@@ -25,7 +26,7 @@ export function StaysMap({
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
   const [cardHeight, measureCard] = useMeasuredHeight(64);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [viewport, setViewport] = useState<GeoBounds | null>(null);
   const [zoom, setZoom] = useState<{
     criteria: StayCriteria;
     camera: CameraTarget;

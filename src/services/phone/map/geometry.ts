@@ -2,7 +2,6 @@ import type { LatLng, Region } from 'react-native-maps';
 
 import type { GeoBounds } from '@/lib/geo/bounds';
 import { type Coordinates, wrapLongitude } from '@/lib/geo/coordinates';
-import type { MapViewport } from '@/services/map';
 
 export function convertToLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -20,7 +19,7 @@ function normalizeLongitudeSpan(span: number): number {
   return span < 0 ? span + 360 : span;
 }
 
-export function convertToViewport(region: Region): MapViewport {
+export function convertToViewport(region: Region): GeoBounds {
   const halfLonSpan = normalizeLongitudeSpan(region.longitudeDelta) / 2;
   return {
     north: region.latitude + region.latitudeDelta / 2,
