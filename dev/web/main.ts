@@ -10,9 +10,6 @@ const FONT_WEIGHTS = [400, 500, 600, 700];
 const phoneElement = document.getElementById('phone')!;
 const launchUrl = new URL(location.href);
 
-// The query resets the install, so a reload must not repeat it.
-history.replaceState(null, '', launchUrl.pathname);
-
 if (matchMedia(WIDE_WINDOW_QUERY).matches) {
   // In a frame, window dimensions, media queries and portals are those of a phone.
   const frame = document.createElement('iframe');
@@ -27,3 +24,6 @@ if (matchMedia(WIDE_WINDOW_QUERY).matches) {
   const { startPreview } = await import('./start-preview');
   await startPreview(phoneElement, launchUrl.searchParams);
 }
+
+// The query resets the install, so a reload must not repeat it.
+history.replaceState(null, '', launchUrl.pathname);

@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { setDay } from 'date-fns/setDay';
 
 import {
@@ -128,8 +129,11 @@ export function formatCalendarRange(
   }
   const isWithinYear = haveSameYear(firstDay, lastDay);
   const isThisYear = isWithinYear && haveSameYear(lastDay, today);
-  const first = formatCalendarDay(firstDay, isWithinYear ? 'day' : 'dayYear');
-  return `${first} – ${formatCalendarDay(lastDay, isThisYear ? 'day' : 'dayYear')}`;
+  const last = formatCalendarDay(lastDay, isThisYear ? 'day' : 'dayYear');
+  if (isSameMonth(new UTCDate(firstDay), new UTCDate(lastDay))) {
+    return `${new UTCDate(firstDay).getDate()}–${last}`;
+  }
+  return `${formatCalendarDay(firstDay, isWithinYear ? 'day' : 'dayYear')} – ${last}`;
 }
 
 const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', initial: 'EEEEE' };

@@ -69,7 +69,7 @@ export function WelcomeScreen() {
       <View className="gap-1 px-5 py-3">
         <ActionButton
           label={t('welcome.allow')}
-          className="py-3.5"
+          className="min-h-[52px]"
           onPress={() => answer.run(true)}
         />
         <ActionButton

@@ -135,3 +135,8 @@ button.camera-cutout {
       0 24px 60px rgb(0 0 0 / 35%);
   }
 }
+
+/* A browser scrolls a clipped view to reveal a focused element; a phone never does. */
+#phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -19,7 +19,7 @@ export function ActionTile({ icon, label, isPrimary = false, onPress }: Props) {
       role="button"
       onPress={onPress}
       className={cx(
-        'min-h-[70px] flex-1 items-center justify-center gap-1.5 rounded-row py-2 active:opacity-70',
+        'min-h-[70px] flex-1 items-center justify-center gap-1.5 rounded-row px-1.5 py-2 active:opacity-70',
         isPrimary ? 'bg-primary' : 'bg-accent',
       )}
     >

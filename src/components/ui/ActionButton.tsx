@@ -7,7 +7,7 @@ import { usePalette } from './theme';
 import { ThemedIcon } from './ThemedIcon';
 
 const getButtonClasses = cva(
-  'min-h-11 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70',
+  'min-h-11 flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70',
   {
     variants: {
       variant: {
@@ -16,6 +16,7 @@ const getButtonClasses = cva(
         plain: '',
         destructive: 'bg-destructive',
       },
+      isCompact: { true: 'px-3', false: 'px-5' },
       isDisabled: { true: 'opacity-50' },
     },
   },
@@ -35,6 +36,7 @@ type Props = {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isBusy?: boolean;
+  isCompact?: boolean;
   className?: string;
 };
 
@@ -45,6 +47,7 @@ export function ActionButton({
   icon,
   isDisabled = false,
   isBusy = false,
+  isCompact = false,
   className,
 }: Props) {
   const palette = usePalette();
@@ -56,7 +59,12 @@ export function ActionButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={getButtonClasses({ variant, isDisabled, className })}
+      className={getButtonClasses({
+        variant,
+        isCompact,
+        isDisabled,
+        className,
+      })}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
       {icon && !isBusy && <ThemedIcon icon={icon} color={color} size={18} />}

@@ -36,7 +36,7 @@ export const map = {
   notices: {
     locationOff: {
       title: 'Location off — open settings',
-      detail: 'Yesterway can’t record without it.',
+      detail: 'Recording needs it.',
     },
     foregroundOnly: {
       title: 'Recording only while the app is open',

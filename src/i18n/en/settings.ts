@@ -120,7 +120,7 @@ export const services = {
 export const privacy = {
   title: 'Privacy',
   summary: 'What leaves this phone',
-  local: 'Stays on this phone',
+  local: 'Kept on this phone',
   outgoing: 'Leaves this phone',
   history: {
     title: 'Your history',

@@ -33,7 +33,7 @@ export function HistoryScreen({ route }: Props) {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [summaryHeight, measureSummary] = useMeasuredHeight(190);
   const sheetHeight =
-    summaryHeight + useSheetPeekHeight(view, selection) + useTabBarInset();
+    summaryHeight + useSheetPeekHeight(view) + useTabBarInset();
 
   function changeRange(newRange: CalendarRange) {
     // Storing no range for today lets the screen roll over at midnight.

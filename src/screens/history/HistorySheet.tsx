@@ -46,15 +46,10 @@ const MIN_SCREEN_HEIGHT_FOR_PEEK = 740;
 const ACTIVE_OFFSET_Y: [number, number] = [-8, 8];
 
 /** How much shows below the summary while collapsed: the selection's tools, or two timeline rows. */
-export function useSheetPeekHeight(
-  view: RangeView | undefined,
-  selection: SelectionControls,
-) {
+export function useSheetPeekHeight(view: RangeView | undefined) {
   const isTallScreen =
     useWindowDimensions().height >= MIN_SCREEN_HEIGHT_FOR_PEEK;
-  return view?.isEmpty === false && (isTallScreen || selection.window)
-    ? PEEK_HEIGHT
-    : 0;
+  return view?.isEmpty === false && isTallScreen ? PEEK_HEIGHT : 0;
 }
 
 type Props = {
@@ -84,6 +79,8 @@ export function HistorySheet({
   const [isExpanded, setIsExpanded] = useState(false);
   const view = query.data?.isEmpty ? undefined : query.data;
   const extent = view?.totals.extent;
+  const areToolsHidden = useSheetPeekHeight(view) === 0;
+  const expandSheet = () => sheetRef.current?.expand();
 
   function collapseSheet() {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -136,6 +133,7 @@ export function HistorySheet({
                 extent={extent}
                 selection={selection}
                 player={playback.player}
+                onShowTools={() => areToolsHidden && expandSheet()}
               />
             )}
             <Pressable
@@ -143,9 +141,7 @@ export function HistorySheet({
               aria-label={t('timeline.title')}
               aria-expanded={isExpanded}
               className="absolute inset-x-0 top-0 h-11"
-              onPress={
-                isExpanded ? collapseSheet : () => sheetRef.current?.expand()
-              }
+              onPress={isExpanded ? collapseSheet : expandSheet}
             />
           </View>
           {view && selection.window && !playback.isOpen && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { TimeAxis } from '@/components/history/TimeAxis';
 import { TrimSlider } from '@/components/history/TrimSlider';
@@ -22,16 +22,26 @@ import type { Player } from '@/stores/player';
 
 import { SaveRouteDialog } from './SaveRouteDialog';
 
+const MIN_REGULAR_WIDTH = 375;
+
 type Props = {
   view: RangeView;
   extent: TimeWindow;
   selection: SelectionControls;
   player: Player;
+  onShowTools(): void;
 };
 
-export function TrimPanel({ view, extent, selection, player }: Props) {
+export function TrimPanel({
+  view,
+  extent,
+  selection,
+  player,
+  onShowTools,
+}: Props) {
   const { t } = useTranslation();
   const units = useSetting('units');
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const [windowToSave, setWindowToSave] = useState<TimeWindow | null>(null);
   const window = selection.window ?? extent;
   const totals = useSelectionTotals(selection.window) ?? view.totals;
@@ -42,6 +52,11 @@ export function TrimPanel({ view, extent, selection, player }: Props) {
     pattern,
   );
   const times = `${edgeLabels.startTs}–${edgeLabels.endTs}`;
+
+  function showTools() {
+    selection.setWindow(window);
+    onShowTools();
+  }
 
   function startPlayback() {
     player.open(
@@ -76,18 +91,18 @@ export function TrimPanel({ view, extent, selection, player }: Props) {
         onChange={selection.setWindow}
         onStep={selection.stepEdge}
       />
-      <View className="mt-1 flex-row items-center gap-2">
+      <View className="mt-1 flex-row items-center gap-1.5">
         <Pressable
           role="button"
           testID="selection-summary"
           accessibilityHint={t('history.trimHint')}
-          onPress={() => selection.setWindow(window)}
+          onPress={showTools}
           className="min-h-11 flex-1 justify-center active:opacity-60"
         >
-          <AppText variant="label">
+          <AppText variant={isNarrow ? 'secondaryLabel' : 'label'}>
             {`${formatLength(totals.distanceMm / 1000, units)} · ${formatTimeSpan(totals.elapsedMs)}`}
           </AppText>
-          <AppText variant="secondary">
+          <AppText variant={isNarrow ? 'small' : 'secondary'}>
             {selection.window
               ? t('history.selected', { times })
               : t('history.untrimmed')}
@@ -101,6 +116,7 @@ export function TrimPanel({ view, extent, selection, player }: Props) {
         />
         <ActionButton
           label={t('routes.save')}
+          isCompact={isNarrow}
           className="max-w-[45%]"
           onPress={startSaving}
         />

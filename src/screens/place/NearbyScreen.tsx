@@ -71,7 +71,7 @@ export function NearbyScreen({
   );
 
   const placeholder = (
-    <View className="pt-8">
+    <View className="pt-2">
       {query.isPending && <LoadingState />}
       {query.isError && (
         <LookupFailure

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 
 import { useMapComponents } from '@/components/map/map-context';
 import { useSetting } from '@/hooks/use-settings';
@@ -16,6 +18,7 @@ export function AppMap({ onViewportChange, ...canvasProps }: Props) {
   const { Canvas } = useMapComponents();
   const layer = useSetting('mapLayer');
   const [viewport, setViewport] = useState<GeoBounds | null>(null);
+  const isBehindStatusBar = useIsFocused() && canvasProps.insets.top > 0;
 
   function handleViewportChange(newViewport: GeoBounds) {
     setViewport(newViewport);
@@ -24,6 +27,9 @@ export function AppMap({ onViewportChange, ...canvasProps }: Props) {
 
   return (
     <MapViewportContext value={viewport}>
+      {layer === 'satellite' && isBehindStatusBar && (
+        <StatusBar barStyle="light-content" />
+      )}
       <Canvas
         layer={layer}
         accessibilityLabel={t('map.label')}

@@ -9,14 +9,16 @@ const CANCELLABLE_KINDS: JobKind[] = ['read', 'merge', 'export'];
 export function JobProgress({ className }: { className?: string }) {
   const { t } = useTranslation();
   const { kind, percent, cancelJob } = useActiveJob();
+  // Recovery runs at every launch, and reports progress only if it has work to do.
+  if (kind === null || (kind === 'recover' && percent === 0)) {
+    return null;
+  }
   return (
-    kind && (
-      <ProgressCard
-        className={className}
-        label={t(`jobs.${kind}`)}
-        percent={percent}
-        onCancel={CANCELLABLE_KINDS.includes(kind) ? cancelJob : undefined}
-      />
-    )
+    <ProgressCard
+      className={className}
+      label={t(`jobs.${kind}`)}
+      percent={percent}
+      onCancel={CANCELLABLE_KINDS.includes(kind) ? cancelJob : undefined}
+    />
   );
 }
