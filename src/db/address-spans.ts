@@ -129,3 +129,21 @@ export async function fillMissingStayAddresses(
     });
   }
 }
+
+/** An address that was looked up while a stay was open also holds for the rest of that stay. */
+export async function extendAddressSpans(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+) {
+  const stays = await readOverlappingStays(transaction, window);
+  for (const { startTs, endTs, address } of stays.filter(
+    stay => stay.address !== null,
+  )) {
+    await transaction.execute(
+      `UPDATE address_spans SET end_ts = max(end_ts, ?)
+       WHERE start_ts = (SELECT max(start_ts) FROM address_spans WHERE start_ts < ?)
+         AND end_ts > ? AND address = ? AND import_id IS NULL`,
+      [endTs, endTs, startTs, address],
+    );
+  }
+}

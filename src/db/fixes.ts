@@ -138,15 +138,27 @@ export function writeFixes(transaction: SqlTransaction, fixes: StoredFix[]) {
   );
 }
 
-/** Deletes the fixes that arrived in window; with importId, only that import's. */
+/** Deletes the fixes that arrived in window. */
 export async function deleteFixes(
   transaction: SqlTransaction,
   window: TimeWindow,
-  importId: number | null = null,
 ) {
   await transaction.execute(
-    `DELETE FROM fixes
-     WHERE arrived_ts BETWEEN ? AND ? AND (? IS NULL OR import_id = ?)`,
-    [window.startTs, window.endTs, importId, importId],
+    'DELETE FROM fixes WHERE arrived_ts BETWEEN ? AND ?',
+    [window.startTs, window.endTs],
   );
+}
+
+/** Deletes importId's fixes that arrived in window, and returns their times. */
+export async function deleteFixesOfImport(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+  importId: number,
+): Promise<TimeWindow[]> {
+  const rows = await transaction.execute(
+    `DELETE FROM fixes WHERE arrived_ts BETWEEN ? AND ? AND import_id = ?
+     RETURNING arrived_ts, timestamp`,
+    [window.startTs, window.endTs, importId],
+  );
+  return rows.map(([startTs, endTs]) => ({ startTs, endTs }) as TimeWindow);
 }

@@ -1,7 +1,11 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { TimeWindow } from '@/lib/time/time-window';
-import { getRouteStats, MIN_ROUTE_FIX_COUNT } from '@/lib/tracks/saved-route';
+import { doWindowsOverlap, type TimeWindow } from '@/lib/time/time-window';
+import {
+  getRouteStats,
+  isRouteIntact,
+  MIN_ROUTE_FIX_COUNT,
+} from '@/lib/tracks/saved-route';
 
 import type { SqlSession, SqlTransaction } from './database';
 import { savedRoutes } from './schema';
@@ -55,30 +59,43 @@ export async function deleteSavedRoute(
   transaction.publishChange({ topic: 'routes' });
 }
 
+type AvailabilityRow = [
+  id: number,
+  startTs: number,
+  endTs: number,
+  isHistoryRemoved: number,
+];
+
 /**
- * Recomputes isHistoryRemoved for the routes that overlap window. Inserting fixes
- * can only restore a route: it must then measure exactly as when it was saved.
+ * After a change within window, checks the routes that overlap deletedWindows or had
+ * already lost history. Such a route is intact only if it measures as when it was saved.
  */
 export async function updateRouteAvailability(
   transaction: SqlTransaction,
   window: TimeWindow,
-  change: 'insertion' | 'deletion',
+  deletedWindows: TimeWindow[] = [],
 ) {
+  const { orm } = transaction;
   const rows = await transaction.execute(
-    `SELECT id, start_ts, end_ts, fix_count, elapsed_s FROM saved_routes
-     WHERE start_ts <= ? AND end_ts >= ? AND (is_history_removed OR ? = 'deletion')`,
-    [window.endTs, window.startTs, change],
+    `SELECT id, start_ts, end_ts, is_history_removed FROM saved_routes
+     WHERE start_ts <= ? AND end_ts >= ?`,
+    [window.endTs, window.startTs],
   );
-  for (const row of rows as [number, number, number, number, number][]) {
-    const [id, startTs, endTs, fixCount, elapsedS] = row;
-    const stats = getRouteStats(
-      await measureWindow(transaction, { startTs, endTs }),
+  const affectedRows = (rows as AvailabilityRow[]).filter(
+    ([, startTs, endTs, isHistoryRemoved]) =>
+      isHistoryRemoved ||
+      deletedWindows.some(deleted =>
+        doWindowsOverlap(deleted, { startTs, endTs }),
+      ),
+  );
+  for (const [id] of affectedRows) {
+    const hasId = eq(savedRoutes.id, id);
+    const route = (await orm.select().from(savedRoutes).where(hasId).get())!;
+    const isHistoryRemoved = !isRouteIntact(
+      route,
+      await measureWindow(transaction, route),
     );
-    const isIntact = stats.fixCount === fixCount && stats.elapsedS === elapsedS;
-    await transaction.orm
-      .update(savedRoutes)
-      .set({ isHistoryRemoved: !isIntact })
-      .where(eq(savedRoutes.id, id));
+    await orm.update(savedRoutes).set({ isHistoryRemoved }).where(hasId);
     transaction.publishChange({ topic: 'routes' });
   }
 }

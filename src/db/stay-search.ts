@@ -41,7 +41,7 @@ export async function summarizeStays(
   };
 }
 
-/** The stays that a text search cannot judge: they meet the other conditions but have no address. */
+/** The stays that meet every condition but location and have no address to match. */
 export async function countStaysWithoutAddress(
   session: SqlSession,
   criteria: StayCriteria,

@@ -13,7 +13,7 @@ import {
   type LineDetail,
   simplifySegments,
 } from '@/lib/tracks/simplification';
-import { sumSteps } from '@/lib/tracks/step';
+import { MAX_STEP_MS, sumSteps } from '@/lib/tracks/step';
 import {
   MAX_TRACK_VERTEX_COUNT,
   type Track,
@@ -22,7 +22,12 @@ import {
 } from '@/lib/tracks/track';
 
 import type { SqlSession } from './database';
-import { readFirstOverlappingFix, readFixAtOrBefore, readFixes } from './fixes';
+import {
+  readFirstOverlappingFix,
+  readFixAfter,
+  readFixAtOrBefore,
+  readFixes,
+} from './fixes';
 import { readHourLines, sumHourSummaries } from './hour-summaries';
 
 type WindowParts = NonNullable<Awaited<ReturnType<typeof readWindowParts>>>;
@@ -33,6 +38,21 @@ async function readTailFixes(session: SqlSession, lastTs: number) {
   const precedingFix = await readFixAtOrBefore(session, hourTs - 1);
   const startTs = precedingFix?.arrivedTs ?? hourTs;
   return readFixes(session, { startTs, endTs: lastTs });
+}
+
+/** The clocks may have changed during a long fix, so its departure takes the next fix's offset. */
+async function readStartOffsetMin(
+  session: SqlSession,
+  firstFix: Fix,
+  window: TimeWindow,
+) {
+  const isLongAfterArrival = window.startTs - firstFix.arrivedTs > MAX_STEP_MS;
+  const nextFix =
+    isLongAfterArrival && (await readFixAfter(session, firstFix.arrivedTs));
+  const isNextFixNearer =
+    nextFix &&
+    nextFix.arrivedTs - window.startTs < window.startTs - firstFix.arrivedTs;
+  return (isNextFixNearer ? nextFix : firstFix).utcOffsetMin;
 }
 
 async function readWindowParts(session: SqlSession, window: TimeWindow) {
@@ -57,7 +77,7 @@ async function readWindowParts(session: SqlSession, window: TimeWindow) {
       endTs: Math.min(lastFix.timestamp, window.endTs),
     },
     utcOffsetsMin: {
-      startTs: firstFix.utcOffsetMin,
+      startTs: await readStartOffsetMin(session, firstFix, window),
       endTs: lastFix.utcOffsetMin,
     },
     headFixes: await readFixes(session, {

@@ -40,14 +40,13 @@ export function useLastImport() {
 }
 
 export function useUndoImport(onSuccess: () => void) {
-  const { jobs, history, settings, importSession, recorder } = useRuntime();
+  const { jobs, history, settings, importSession } = useRuntime();
   return useAction(
     async (id: number) => {
       await importSession.resetSession();
       await jobs.runJob('undo', ({ onProgress }) =>
         undoLastImport(history, settings, id, onProgress),
       );
-      await recorder.synchronize();
     },
     { onSuccess },
   );

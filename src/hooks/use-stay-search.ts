@@ -56,9 +56,9 @@ export function useRankedPlaces(criteria: StayCriteria, isEnabled: boolean) {
   });
 }
 
-export function useArrivalHabit(criteria: StayCriteria) {
+export function useArrivalStatistics(criteria: StayCriteria) {
   return useDatabaseQuery({
-    key: ['arrival-habit', criteria],
+    key: ['arrival-statistics', criteria],
     topics: ['stays'],
     read: async session => {
       const arrivals = await countArrivals(session, criteria);

@@ -5,7 +5,7 @@ import {
 import { DAY_MS } from '@/lib/time/durations';
 import { formatLocalTime } from '@/lib/time/local-time';
 import { formatHourMinute } from '@/lib/time/time-of-day';
-import type { TimeWindow } from '@/lib/time/time-window';
+import type { TimeWindow, WindowOffsets } from '@/lib/time/time-window';
 
 import { formatDayWithWeekday } from './format';
 
@@ -15,7 +15,7 @@ const MAX_WEEKDAY_ONLY_MS = 6 * DAY_MS;
 /** "Tue, 5 Jan · 12:06–12:52". An end on another day names that day. */
 export function formatDatedWindow(
   { startTs, endTs }: TimeWindow,
-  utcOffsetsMin: Record<keyof TimeWindow, number>,
+  utcOffsetsMin: WindowOffsets,
   today: CalendarDay,
 ): string {
   const firstDay = formatLocalTime(
@@ -43,7 +43,7 @@ export function formatDatedWindow(
 /** Each end of window at its own offset. pattern is a date-fns format string. */
 export function formatWindowEdges(
   window: TimeWindow,
-  utcOffsetsMin: Record<keyof TimeWindow, number>,
+  utcOffsetsMin: WindowOffsets,
   pattern: string,
 ) {
   return {

@@ -61,7 +61,9 @@ async function deleteNextBatch(
   });
   await cutAddressSpans(transaction, { startTs, endTs });
   await updateDerivedData(history, transaction, changedWindow);
-  await updateRouteAvailability(transaction, { startTs, endTs }, 'deletion');
+  await updateRouteAvailability(transaction, changedWindow, [
+    { startTs, endTs },
+  ]);
   return endTs;
 }
 

@@ -1,5 +1,5 @@
 // Recomputes hour summaries and stays from stored fixes. Recording, importing,
-// deleting and rebuilding all end here, so they cannot disagree.
+// deleting and rebuilding all call this module, so they produce identical results.
 import { assignStayAddresses } from '@/db/address-spans';
 import type { SqlSession, SqlTransaction } from '@/db/database';
 import { readEngineState, writeEngineState } from '@/db/engine-state';
@@ -10,6 +10,7 @@ import { replaceStays, updateOpenStay } from '@/db/stays';
 import type { StayThresholds } from '@/lib/stays/stay';
 import { isClusterAStay } from '@/lib/stays/stay-detection';
 import { type TimeWindow, UNBOUNDED_WINDOW } from '@/lib/time/time-window';
+import type { Fix } from '@/lib/tracks/fix';
 import {
   getHourEndTs,
   getHourStartTs,
@@ -33,11 +34,34 @@ export async function readBatchWindow(
   return { startTs, endTs: lastFix?.arrivedTs ?? UNBOUNDED_WINDOW.endTs };
 }
 
+/** knownFixes are consecutive stored fixes within window, which need not be read again. */
+async function readFixesAround(
+  session: SqlSession,
+  window: TimeWindow,
+  knownFixes: Fix[],
+) {
+  const firstFix = knownFixes[0];
+  const lastFix = knownFixes.at(-1);
+  if (!firstFix || !lastFix) {
+    return readFixes(session, window);
+  }
+  const earlierFixes = await readFixes(session, {
+    ...window,
+    endTs: firstFix.arrivedTs - 1,
+  });
+  const laterFixes = await readFixes(session, {
+    ...window,
+    startTs: lastFix.arrivedTs + 1,
+  });
+  return earlierFixes.concat(knownFixes, laterFixes);
+}
+
 /** Derives the whole hours that window touches. Returns the next hour, or null after the last. */
 export async function deriveHours(
   transaction: SqlTransaction,
   window: TimeWindow,
   thresholds: StayThresholds,
+  knownFixes: Fix[] = [],
 ): Promise<number | null> {
   const isLastBatch = window.endTs === UNBOUNDED_WINDOW.endTs;
   const hours = {
@@ -49,7 +73,7 @@ export async function deriveHours(
     cluster: await readClusterBefore(transaction, hours.startTs),
   };
   const { summaries, closedStays, cluster } = summarizeHours(
-    await readFixes(transaction, hours),
+    await readFixesAround(transaction, hours, knownFixes),
     previous,
     thresholds,
   );
@@ -99,6 +123,7 @@ export async function updateDerivedData(
   history: HistoryContext,
   transaction: SqlTransaction,
   changedWindow: TimeWindow,
+  writtenFixes: Fix[] = [],
 ) {
   const thresholds = await loadThresholds(history, transaction);
   // The step into the next fix has changed too.
@@ -108,11 +133,17 @@ export async function updateDerivedData(
     1,
   );
   let window = { startTs: changedWindow.startTs, endTs };
+  let knownFixes = writtenFixes;
   transaction.publishChange({ topic: 'fixes', window });
 
   while (true) {
     const oldCluster = await readClusterBefore(transaction, window.endTs + 1);
-    const nextHourTs = await deriveHours(transaction, window, thresholds);
+    const nextHourTs = await deriveHours(
+      transaction,
+      window,
+      thresholds,
+      knownFixes,
+    );
     if (nextHourTs === null) {
       return;
     }
@@ -121,5 +152,6 @@ export async function updateDerivedData(
       return;
     }
     window = await readBatchWindow(transaction, nextHourTs, RESYNC_FIX_COUNT);
+    knownFixes = [];
   }
 }

@@ -2,7 +2,7 @@ import {
   assignStayAddresses,
   deleteImportedAddressSpans,
 } from '@/db/address-spans';
-import { deleteFixes } from '@/db/fixes';
+import { deleteFixesOfImport } from '@/db/fixes';
 import { updateRouteAvailability } from '@/db/saved-routes';
 import { getWindowFraction, type ProgressListener } from '@/lib/progress';
 import type { TimeWindow } from '@/lib/time/time-window';
@@ -52,7 +52,11 @@ export async function deleteImportedFixes(
     startTs = await history.database.runTransaction(async transaction => {
       const { endTs } = await readBatchWindow(transaction, startTs);
       const batch = { startTs, endTs: Math.min(endTs, window.endTs) };
-      await deleteFixes(transaction, batch, importId);
+      const deletedWindows = await deleteFixesOfImport(
+        transaction,
+        batch,
+        importId,
+      );
       const deletedSpans = await deleteImportedAddressSpans(
         transaction,
         batch,
@@ -62,7 +66,7 @@ export async function deleteImportedFixes(
       for (const span of deletedSpans) {
         await assignStayAddresses(transaction, span);
       }
-      await updateRouteAvailability(transaction, batch, 'deletion');
+      await updateRouteAvailability(transaction, batch, deletedWindows);
       return batch.endTs + 1;
     });
     onProgress?.(getWindowFraction(window, startTs));

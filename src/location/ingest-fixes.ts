@@ -1,5 +1,5 @@
 // The one path by which fixes enter the database, recorded or imported.
-import { saveAddressSpan } from '@/db/address-spans';
+import { extendAddressSpans, saveAddressSpan } from '@/db/address-spans';
 import type { SqlTransaction } from '@/db/database';
 import {
   readFixAfter,
@@ -105,8 +105,20 @@ async function ingestBatch(
     for (const span of result.addressSpans) {
       await saveAddressSpan(transaction, span);
     }
-    await updateDerivedData(history, transaction, window);
-    await updateRouteAvailability(transaction, window, 'insertion');
+    const isInterleaved = storedFixes.some(
+      fix =>
+        fix.arrivedTs > window.startTs && fix.arrivedTs < lastFix.arrivedTs,
+    );
+    await updateDerivedData(
+      history,
+      transaction,
+      window,
+      isInterleaved ? [] : result.changedFixes,
+    );
+    await updateRouteAvailability(transaction, window);
+    if (origin.importId === null) {
+      await extendAddressSpans(transaction, window);
+    }
   }
   return remainder;
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { ImportReport } from '@/lib/import-report';
@@ -35,13 +36,15 @@ export function createImportSession({
   jobs,
 }: Dependencies) {
   const state = createStore<ImportState>(() => ({ step: 'idle' }));
+  const mutex = new Mutex();
 
   /** Ignored while another step is running. Never rejects. */
   async function runStep(step: (current: ImportState) => Promise<ImportState>) {
     const current = state.getState();
-    if (current.step === 'working') {
+    if (mutex.isLocked()) {
       return;
     }
+    const release = await mutex.acquire();
     state.setState({ step: 'working' }, true);
     try {
       state.setState(await step(current), true);
@@ -52,6 +55,8 @@ export function createImportSession({
           : { step: 'failed', error },
         true,
       );
+    } finally {
+      release();
     }
   }
 
@@ -85,6 +90,8 @@ export function createImportSession({
         );
         return { step: 'done', report };
       }),
+
+    waitUntilIdle: () => mutex.waitForUnlock(),
 
     /** Returns to the start, discarding files that were read but not confirmed. */
     resetSession: () =>

@@ -8,7 +8,9 @@ import { loadSettingsStore } from '@/stores/settings';
 import { loadStayFilterStore } from '@/stores/stay-filter';
 
 import { createImportSession } from './import-session';
-import { createJobRunner } from './job-runner';
+import { createJobRunner, type JobKind } from './job-runner';
+
+const HISTORY_EDITING_JOBS: JobKind[] = ['delete', 'merge', 'undo'];
 
 /** The app without its screens. */
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
@@ -29,7 +31,25 @@ async function createRuntime(services: Services) {
     },
   };
   const lookups = createLookupClient(services, settings);
+  const recorder = createRecorder({
+    history,
+    settings,
+    positionSource,
+    isForeground,
+  });
   const jobs = createJobRunner();
+
+  // A rest can only extend a recorded fix, which these jobs may have deleted or
+  // followed with an imported one. Without a fresh fix, the coming night would be a gap.
+  jobs.state.subscribe(({ kind }, { kind: previousKind }) => {
+    if (
+      kind === null &&
+      previousKind &&
+      HISTORY_EDITING_JOBS.includes(previousKind)
+    ) {
+      void recorder.requestPosition();
+    }
+  });
 
   return {
     services,
@@ -39,12 +59,7 @@ async function createRuntime(services: Services) {
     history,
     lookups,
     addresses: createAddressResolver(database, clock, lookups),
-    recorder: createRecorder({
-      history,
-      settings,
-      positionSource,
-      isForeground,
-    }),
+    recorder,
     jobs,
     importSession: createImportSession({
       history,

@@ -52,11 +52,11 @@ export function createPlayer() {
     const startProgress = progress < 1 ? progress : 0;
     let startTimeMs: number | null = null;
 
-    function advance(timeMs: number) {
+    function advanceFrame(timeMs: number) {
       startTimeMs ??= timeMs;
       setProgress(startProgress + (timeMs - startTimeMs) / durationMs);
       if (state.getState().progress < 1) {
-        frameRequestId = requestAnimationFrame(advance);
+        frameRequestId = requestAnimationFrame(advanceFrame);
       } else {
         pause();
       }
@@ -64,7 +64,7 @@ export function createPlayer() {
 
     cancelAnimationFrame(frameRequestId);
     state.setState({ isPlaying: true });
-    frameRequestId = requestAnimationFrame(advance);
+    frameRequestId = requestAnimationFrame(advanceFrame);
   }
 
   return {

@@ -5,7 +5,10 @@ import { readTrack } from '@/db/tracks';
 import { getAddressKey } from '@/lib/geo/coordinates';
 import { UNBOUNDED_WINDOW } from '@/lib/time/time-window';
 import { deleteAllTables, deleteHistory } from '@/location/delete-history';
-import { createImportMerger } from '@/location/import-fixes';
+import {
+  createImportMerger,
+  deleteImportedFixes,
+} from '@/location/import-fixes';
 import { recordFixes } from '@/location/record-fixes';
 
 import { openNodeConnection } from '../../dev/node/sqlite-connection';
@@ -98,6 +101,35 @@ describe('a saved route', () => {
       { isHistoryRemoved: false },
     ]);
   });
+});
+
+test('a route loses its line when only the end of a stay in it is deleted', async () => {
+  const history = await createRecordedHistory([
+    createVisit(0, 3600, 0),
+    createFix(3660, 500),
+  ]);
+  await saveRoute(history, getWindow(0, 3660));
+  await deleteSeconds(history, 1800, 3601);
+  expect(await readSavedRoutes(history.database)).toMatchObject([
+    { isHistoryRemoved: true },
+  ]);
+});
+
+test('undoing an import does not affect a route whose gap another import filled', async () => {
+  const history = await createRecordedHistory([
+    createFix(0, 0),
+    createFix(2000, 900),
+  ]);
+  await saveRoute(history, getWindow(0, 2000));
+  await createImportMerger(history, 1).mergeFixes([createFix(1000, 400)]);
+  await createImportMerger(history, 2).mergeFixes([
+    createFix(-9000, 0),
+    createFix(9000, 0),
+  ]);
+  await deleteImportedFixes(history, 2, getWindow(-9000, 9000));
+  expect(await readSavedRoutes(history.database)).toMatchObject([
+    { isHistoryRemoved: false },
+  ]);
 });
 
 describe('on a database file', () => {

@@ -103,13 +103,33 @@ test('a smaller radius applies to past stays', async () => {
   expect(await listStays(history)).toEqual([]);
 });
 
-test('a stay that a rebuild removed regains its address in the next rebuild', async () => {
-  const history = await createRecordedHistory(createStayFixes(15));
-  const [stay] = await listStays(history);
-  await history.database.runTransaction(transaction =>
-    fillMissingStayAddresses(transaction, getAddressKey(stay), '1 Mill Lane'),
-  );
-  await applyThresholds(history, 100, 60);
-  await applyThresholds(history, 150, 5);
-  expect(await listStays(history)).toMatchObject([{ address: '1 Mill Lane' }]);
+describe('an address looked up during a stay', () => {
+  let history;
+
+  beforeEach(async () => {
+    history = await createRecordedHistory(createStayFixes(15));
+    const [stay] = await listStays(history);
+    await history.database.runTransaction(transaction =>
+      fillMissingStayAddresses(transaction, getAddressKey(stay), '1 Mill Lane'),
+    );
+  });
+
+  test('returns with the stay after a rebuild removed it', async () => {
+    await applyThresholds(history, 100, 60);
+    await applyThresholds(history, 150, 5);
+    expect(await listStays(history)).toMatchObject([
+      { address: '1 Mill Lane' },
+    ]);
+  });
+
+  test('is kept by a later part that a rebuild splits off', async () => {
+    await recordFixes(history, [
+      createFix(960, 60),
+      createFix(30_000, 300, { mark: 'rest' }),
+    ]);
+    await applyThresholds(history, 25, 10);
+    expect(await listStays(history)).toMatchObject([
+      { address: '1 Mill Lane' },
+    ]);
+  });
 });

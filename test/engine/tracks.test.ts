@@ -1,4 +1,8 @@
-import { readFixPresence, readHistoryView } from '@/db/history-view';
+import {
+  readFixPresence,
+  readHistoryView,
+  readTimeline,
+} from '@/db/history-view';
 import { measureWindow, readTrack } from '@/db/tracks';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { UNBOUNDED_WINDOW } from '@/lib/time/time-window';
@@ -94,5 +98,26 @@ describe('a fix that spans two midnights', () => {
       true,
       false,
     ]);
+  });
+});
+
+describe('the first trip after the clocks went forward overnight', () => {
+  const fixes = [
+    createFix(0, 0, { utcOffsetMin: 60 }),
+    createFix(30_000, 280, { utcOffsetMin: 120, mark: 'rest' }),
+  ];
+  const expectedOffsets = { startTs: 120, endTs: 120 };
+
+  test('has the new offset in the timeline', async () => {
+    const { database } = await createRecordedHistory(fixes);
+    const { stays } = await readHistoryView(database, UNBOUNDED_WINDOW);
+    const { items } = await readTimeline(database, UNBOUNDED_WINDOW, stays);
+    expect(items[1].utcOffsetsMin).toEqual(expectedOffsets);
+  });
+
+  test('has the new offset as a selection', async () => {
+    const { database } = await createRecordedHistory(fixes);
+    const totals = await measureWindow(database, getWindow(29_800, 30_000));
+    expect(totals.utcOffsetsMin).toEqual(expectedOffsets);
   });
 });

@@ -154,7 +154,7 @@ test.each([
   [[1, 2, 3, 4], { days: 'workdays', hour: 12 }],
   [[6, 6, 0, 0, 3], { days: 'weekend', hour: 12 }],
   [[0, 1, 2, 3, 4, 5, 6], { days: null, hour: 12 }],
-])('arrivals on weekdays %j give the habit %j', (weekdays, expected) => {
+])('arrivals on weekdays %j give the pattern %j', (weekdays, expected) => {
   expect(
     findUsualArrival(
       weekdays.map(weekday => ({ weekday, hour: 12, count: 1 })),

@@ -141,7 +141,7 @@ describe('location', () => {
     expect(await findMatches({ addressQuery })).toEqual([address]);
   });
 
-  test('stays that a text search cannot judge are counted', async () => {
+  test('stays with no address to match are counted', async () => {
     await addStay(null, '02T09:00');
     await addStay('Mill Lane', '03T09:00');
     expect(

@@ -11,10 +11,10 @@ import {
 } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatLength, formatTimeSpan, type UnitSystem } from '@/i18n/format';
+import { formatWindowEdges } from '@/i18n/format-window';
 import { i18n } from '@/i18n/i18n';
 import { getPlaceLabel } from '@/lib/stays/place-label';
 import type { Stay } from '@/lib/stays/stay';
-import { formatHourMinute } from '@/lib/time/time-of-day';
 import { areWindowsEqual, type TimeWindow } from '@/lib/time/time-window';
 import type { Timeline, TimelineItem } from '@/lib/tracks/timeline';
 
@@ -28,8 +28,11 @@ type Props = {
 
 /** A stay that crosses midnight shows only the end that lies in this day. */
 function formatItemTimes(item: TimelineItem): string {
-  const start = formatHourMinute(item.startTs, item.utcOffsetMin);
-  const end = formatHourMinute(item.endTs, item.utcOffsetMin);
+  const { startTs: start, endTs: end } = formatWindowEdges(
+    item,
+    item.utcOffsetsMin,
+    'HH:mm',
+  );
   const stay = item.kind === 'stay' ? item.stay : null;
   const startsEarlier = stay !== null && stay.startTs < item.startTs;
   const endsLater =

@@ -25,13 +25,13 @@ function createPath(segments: TrackSegment[]): string {
   const [left, right] = [Math.min(...xs), Math.max(...xs)];
   const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
   const scale = LINE_SIZE / (Math.max(right - left, bottom - top) || 1);
-  const project = (value: number, center: number) =>
+  const projectCoordinate = (value: number, center: number) =>
     (SIZE / 2 + (value - center) * scale).toFixed(1);
 
   return points
     .map(
       ({ command, x, y }) =>
-        `${command}${project(x, (left + right) / 2)} ${project(y, (top + bottom) / 2)}`,
+        `${command}${projectCoordinate(x, (left + right) / 2)} ${projectCoordinate(y, (top + bottom) / 2)}`,
     )
     .join('');
 }

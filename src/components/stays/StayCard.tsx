@@ -17,6 +17,7 @@ import { formatDatedWindow } from '@/i18n/format-window';
 import { abbreviateSubtitle, getPlaceLabel } from '@/lib/stays/place-label';
 import type { Stay } from '@/lib/stays/stay';
 import type { CalendarDay } from '@/lib/time/calendar-day';
+import { createUniformOffsets } from '@/lib/time/time-window';
 
 type Props = {
   stay: Stay;
@@ -30,10 +31,7 @@ type Props = {
 export function StayCard({ stay, today, ...actions }: Props) {
   const { t } = useTranslation();
   const { title, subtitle } = getPlaceLabel(stay);
-  const utcOffsetsMin = {
-    startTs: stay.utcOffsetMin,
-    endTs: stay.utcOffsetMin,
-  };
+  const utcOffsetsMin = createUniformOffsets(stay.utcOffsetMin);
   return (
     <Card testID="stay-card" className="mb-2.5 px-3.5 pt-1">
       <ListRow

@@ -34,7 +34,7 @@ export function sumArrivals(arrivals: ArrivalCount[]): number {
   return arrivals.reduce((sum, { count }) => sum + count, 0);
 }
 
-/** Null when there are too few arrivals to show a habit. */
+/** Null when there are too few arrivals to show a pattern. */
 export function findUsualArrival(
   arrivals: ArrivalCount[],
 ): UsualArrival | null {

@@ -20,3 +20,10 @@ export function clipWindow(window: TimeWindow, bounds: TimeWindow): TimeWindow {
 export function areWindowsEqual(a: TimeWindow, b: TimeWindow): boolean {
   return a.startTs === b.startTs && a.endTs === b.endTs;
 }
+
+/** The UTC offset in minutes at each end of a window. */
+export type WindowOffsets = Record<keyof TimeWindow, number>;
+
+export function createUniformOffsets(utcOffsetMin: number): WindowOffsets {
+  return { startTs: utcOffsetMin, endTs: utcOffsetMin };
+}

@@ -135,12 +135,12 @@ function holdJump(
   if (lastHeldFix && fix.timestamp <= lastHeldFix.timestamp) {
     return 'jump';
   }
-  const agreesWithHeldFixes =
+  const isConsistentWithHeldFixes =
     lastHeldFix !== undefined &&
     lastHeldFix.timestamp > previousFix.timestamp &&
     measureDistanceMm(lastHeldFix, fix) <=
       MAX_SPEED_MPS * (fix.timestamp - lastHeldFix.timestamp);
-  const heldFixes = agreesWithHeldFixes ? filter.heldFixes : [];
+  const heldFixes = isConsistentWithHeldFixes ? filter.heldFixes : [];
   const [firstFix = fix, ...laterFixes] = heldFixes;
   if (
     heldFixes.length + 1 < JUMP_RECOVERY_FIX_COUNT ||

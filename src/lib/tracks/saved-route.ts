@@ -21,3 +21,15 @@ export type SavedRoute = TimeWindow &
     name: string;
     isHistoryRemoved: boolean;
   };
+
+/** A restored route was measured on another phone, whose trigonometry may round differently. */
+const DISTANCE_TOLERANCE_M = 0.1;
+
+export function isRouteIntact(route: SavedRoute, totals: TrackTotals): boolean {
+  const { fixCount, elapsedS, distanceM } = getRouteStats(totals);
+  return (
+    fixCount === route.fixCount &&
+    elapsedS === route.elapsedS &&
+    Math.abs(distanceM - route.distanceM) <= DISTANCE_TOLERANCE_M
+  );
+}

@@ -1,10 +1,15 @@
 import type { Stay } from '@/lib/stays/stay';
-import { clipWindow, type TimeWindow } from '@/lib/time/time-window';
+import {
+  clipWindow,
+  createUniformOffsets,
+  type TimeWindow,
+  type WindowOffsets,
+} from '@/lib/time/time-window';
 
 import type { Fix } from './fix';
 import { measureDistanceMm, measureStepMm } from './step';
 
-export type TimelineItem = TimeWindow & { utcOffsetMin: number } & (
+export type TimelineItem = TimeWindow & { utcOffsetsMin: WindowOffsets } & (
     | { kind: 'stay'; stay: Stay }
     | { kind: 'trip'; distanceMm: number }
     // The straight line across the gap, which counts toward no total.
@@ -21,6 +26,7 @@ function appendInterval(items: TimelineItem[], interval: Interval) {
   const lastItem = items.at(-1);
   if (lastItem?.kind === interval.kind) {
     lastItem.endTs = interval.endTs;
+    lastItem.utcOffsetsMin.endTs = interval.utcOffsetsMin.endTs;
     lastItem.distanceMm += interval.distanceMm;
   } else if (interval.endTs > interval.startTs) {
     items.push(interval);
@@ -61,7 +67,11 @@ export function createTimeline(
           kind: stepMm === null ? 'gap' : 'trip',
           startTs: previousFix.timestamp,
           endTs: fix.arrivedTs,
-          utcOffsetMin: previousFix.utcOffsetMin,
+          utcOffsetsMin: {
+            // The clocks may have changed since previousFix arrived, but not during one step.
+            startTs: (stepMm === null ? previousFix : fix).utcOffsetMin,
+            endTs: fix.utcOffsetMin,
+          },
           distanceMm: stepMm ?? measureDistanceMm(previousFix, fix),
         });
       }
@@ -73,12 +83,18 @@ export function createTimeline(
         kind: 'trip',
         startTs,
         endTs,
-        utcOffsetMin,
+        utcOffsetsMin: createUniformOffsets(utcOffsetMin),
         distanceMm: 0,
       });
     } else if (stay !== previousStay) {
       const { startTs, endTs, utcOffsetMin } = stay;
-      items.push({ kind: 'stay', startTs, endTs, utcOffsetMin, stay });
+      items.push({
+        kind: 'stay',
+        startTs,
+        endTs,
+        utcOffsetsMin: createUniformOffsets(utcOffsetMin),
+        stay,
+      });
     }
     previousFix = fix;
     previousStay = stay;

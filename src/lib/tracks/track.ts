@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/lib/geo/coordinates';
-import type { TimeWindow } from '@/lib/time/time-window';
+import type { TimeWindow, WindowOffsets } from '@/lib/time/time-window';
 
 /** The most vertices that a map is given to draw. */
 export const MAX_TRACK_VERTEX_COUNT = 5000;
@@ -13,8 +13,7 @@ export type TrackTotals = {
   elapsedMs: number;
   /** From the first fix to the last, clipped to the window. Null with no fix. */
   extent: TimeWindow | null;
-  /** The offsets of the first and last fix, by the end of the window they describe. */
-  utcOffsetsMin: Record<keyof TimeWindow, number>;
+  utcOffsetsMin: WindowOffsets;
 };
 
 export type TrackVertex = Coordinates & {

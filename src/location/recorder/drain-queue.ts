@@ -1,4 +1,3 @@
-import { getUtcOffsetMin } from '@/lib/time/local-time';
 import type { IncomingFix } from '@/lib/tracks/fix';
 import type {
   PositionSource,
@@ -7,6 +6,7 @@ import type {
 
 import type { HistoryContext } from '../history-context';
 import { recordFixes } from '../record-fixes';
+import { createOffsetResolver } from './utc-offsets';
 
 const BATCH_SIZE = 200;
 
@@ -19,7 +19,7 @@ type DrainOptions = {
 
 function createIncomingFix(
   position: QueuedPosition,
-  timeZone: string,
+  utcOffsetMin: number,
   { foregroundSinceTs, isForegroundOnly }: DrainOptions,
 ): IncomingFix {
   const { lat, lon, timestamp, accuracyM, speedMps, altitudeM } = position;
@@ -31,7 +31,7 @@ function createIncomingFix(
     lon,
     arrivedTs: timestamp,
     timestamp,
-    utcOffsetMin: getUtcOffsetMin(timestamp, timeZone),
+    utcOffsetMin,
     accuracyM,
     speedMps,
     altitudeM,
@@ -53,10 +53,12 @@ export async function drainQueue(
   let positionCount = 0;
   let batch = await positionSource.readQueue(BATCH_SIZE);
   while (batch.length > 0) {
-    const timeZone = history.clock.getTimeZone();
+    const getOffsetMin = await createOffsetResolver(history);
     await recordFixes(
       history,
-      batch.map(position => createIncomingFix(position, timeZone, options)),
+      batch.map(position =>
+        createIncomingFix(position, getOffsetMin(position), options),
+      ),
     );
     await positionSource.removeFromQueue(batch);
     positionCount += batch.length;

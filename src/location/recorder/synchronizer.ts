@@ -18,8 +18,8 @@ export type RecorderDependencies = {
 };
 
 /**
- * Returns a function that brings the source, the history and state into line
- * with the settings. It never rejects, and calls to it must not overlap.
+ * Returns a function that applies the settings to the source, the history and
+ * state. It never rejects, and calls to it must not overlap.
  */
 export function createSynchronizer(
   { history, settings, positionSource, isForeground }: RecorderDependencies,
@@ -103,7 +103,7 @@ export function createSynchronizer(
       await refreshNewestFix();
       await startTrackingIfAllowed();
     } catch {
-      // The next event retries. Until then the owner sees lastFixTs grow old.
+      // The next event retries. Until then the age of lastFixTs shows the failure.
     }
   };
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { HistoryIcon } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
-import { useArrivalHabit } from '@/hooks/use-stay-search';
+import { useArrivalStatistics } from '@/hooks/use-stay-search';
 import { formatWeekday } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import type { Coordinates } from '@/lib/geo/coordinates';
@@ -31,20 +31,21 @@ export function PlaceStaysRow({
   const { openStays } = useOpenTab();
   const { lat, lon, radiusM } = area;
   const criteria = { ...EMPTY_STAY_FILTER, pin: { lat, lon }, radiusM };
-  const habit = useArrivalHabit(criteria).data;
+  const statistics = useArrivalStatistics(criteria).data;
 
   return (
     <View className="mt-3 min-h-16 justify-end border-t border-border">
-      {habit?.stayCount === 0 && (
+      {statistics?.stayCount === 0 && (
         <ListRow icon={HistoryIcon} tone="gap" title={t('place.noStays')} />
       )}
-      {habit && habit.stayCount > 0 && (
+      {statistics && statistics.stayCount > 0 && (
         <ListRow
           icon={HistoryIcon}
           tone="stay"
-          title={t('place.stayCount', { count: habit.stayCount })}
+          title={t('place.stayCount', { count: statistics.stayCount })}
           details={[
-            habit.usualArrival && formatUsualArrival(habit.usualArrival),
+            statistics.usualArrival &&
+              formatUsualArrival(statistics.usualArrival),
           ]}
           hasChevron
           onPress={() => openStays(criteria)}

@@ -43,7 +43,7 @@ export function DeleteWindowDialog({
       t('deletion.affectedRoutes', { count: counts.routeCount }),
     t('deletion.irreversible'),
   ];
-  const isEmpty = counts.fixCount === 0;
+  const isEmpty = counts.fixCount === 0 && counts.stayCount === 0;
 
   return (
     <ConfirmDialog

@@ -78,13 +78,13 @@ export function createPositionQueue({ geolocation, storage }: QueueLibraries) {
     let previousTs = lastRemovedTs;
     for (const location of locations) {
       const position = parseLocation(location, state);
-      const isTooSoon =
+      const isBelowMinInterval =
         state === 'moving' &&
         location.is_moving &&
         Math.abs(position.timestamp - previousTs) < minIntervalMs;
       const predatesTracking =
         state === 'starting' && isCachedLocation(location);
-      if (location.sample || isTooSoon || predatesTracking) {
+      if (location.sample || isBelowMinInterval || predatesTracking) {
         await geolocation.destroyLocation(location.uuid);
         continue;
       }
