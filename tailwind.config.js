@@ -22,6 +22,8 @@ module.exports = {
       title: ['28px', '34px'],
       heading: ['19px', '24px'],
       body: ['15px', '20px'],
+      // A line height would push a text input's text down on iOS.
+      input: '15px',
       secondary: ['13px', '18px'],
       caption: ['11px', '14px'],
     },

@@ -22,6 +22,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// A full-screen back swipe would compete with maps and sliders.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppNavigator() {
   const isOnboardingDone = useSetting('isOnboardingDone');
   const { background } = usePalette();
@@ -38,7 +41,7 @@ export function AppNavigator() {
       documentTitle={{ enabled: false }}
     >
       <DialogHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {isOnboardingDone ? (
             <Stack.Screen name="Tabs" component={TabNavigator} />
           ) : (

@@ -37,7 +37,7 @@ async function createRuntime(services: Services) {
     positionSource,
     isForeground,
   });
-  const jobs = createJobRunner();
+  const jobs = createJobRunner(database);
 
   // A rest can only extend a recorded fix, which these jobs may have deleted or
   // followed with an imported one. Without a fresh fix, the coming night would be a gap.

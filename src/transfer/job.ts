@@ -3,6 +3,7 @@ import type { ProgressListener } from '@/lib/progress';
 export type JobOptions = {
   signal?: AbortSignal;
   onProgress?: ProgressListener;
+  yieldToEventLoop?(): Promise<unknown>;
 };
 
 export class JobCancelledError extends Error {
@@ -23,6 +24,7 @@ const MAX_BLOCKING_MS = 30;
 export function createProgressReporter({
   signal,
   onProgress,
+  yieldToEventLoop,
 }: JobOptions): ProgressReporter {
   let lastYieldTs = 0;
   let maxFraction = 0;
@@ -32,7 +34,7 @@ export function createProgressReporter({
     // The absolute difference keeps the job yielding after the clock is set back.
     if (Math.abs(Date.now() - lastYieldTs) >= MAX_BLOCKING_MS) {
       onProgress?.(maxFraction);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop?.();
       lastYieldTs = Date.now();
     }
     if (signal?.aborted) {

@@ -59,8 +59,9 @@ function DayCell({
         <View className="absolute right-0 h-10 w-1/2 bg-accent" />
       )}
       <View
+        collapsable={false}
         className={cx(
-          'h-10 w-10 items-center justify-center overflow-hidden rounded-full',
+          'h-10 w-10 items-center justify-center rounded-full',
           isEnd && 'bg-primary',
         )}
       >

@@ -16,7 +16,10 @@ type Props = {
 export function EdgeStepper({ edge, label, onStep }: Props) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 flex-row items-center rounded-row bg-muted">
+    <View
+      collapsable={false}
+      className="flex-1 flex-row items-center rounded-row bg-muted"
+    >
       <RoundButton
         variant="plain"
         icon={ChevronLeftIcon}

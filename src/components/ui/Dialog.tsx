@@ -1,6 +1,6 @@
 import { Portal } from '@rn-primitives/portal';
 import { cx } from 'class-variance-authority';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -35,6 +35,13 @@ export function Dialog({ title, onClose, kind, children }: Props) {
   useDialogRegistration();
   useBackButton(onClose);
 
+  // KeyboardAvoidingView does not notice a keyboard that is already open.
+  useEffect(() => {
+    if (isPicker) {
+      Keyboard.dismiss();
+    }
+  }, [isPicker]);
+
   return (
     <Portal name={portalName}>
       <View className="absolute inset-0 bg-black/[0.32]">
@@ -58,7 +65,7 @@ export function Dialog({ title, onClose, kind, children }: Props) {
           >
             <View
               role="dialog"
-              aria-modal
+              accessibilityViewIsModal
               aria-label={title}
               onAccessibilityEscape={onClose}
               className={cx(

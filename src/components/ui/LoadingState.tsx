@@ -9,7 +9,7 @@ export function LoadingState() {
   return (
     <View className="items-center justify-center p-10">
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={palette.primary}
         size="large"
       />

@@ -23,7 +23,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 rounded-row px-2 py-2 text-body text-foreground"
+        className="min-h-11 min-w-0 flex-1 rounded-row px-2 py-2 text-input text-foreground"
       />
       {value !== '' && (
         <RoundButton

@@ -36,6 +36,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 flex-1 p-1 active:opacity-60"
           >
             <View
+              // Android loses the radius of a flattened view that later gains a background.
+              collapsable={false}
               className={cx(
                 'grow flex-row items-center justify-center gap-1.5 rounded-lg px-1',
                 isSelected && 'bg-card',

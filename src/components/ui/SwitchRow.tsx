@@ -18,7 +18,7 @@ export function SwitchRow({ title, detail, isOn, onChange }: Props) {
       details={[detail]}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ true: palette.primary, false: palette.gap }}

@@ -2,7 +2,7 @@ import { cx } from 'class-variance-authority';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { ErrorText } from './ErrorText';
+import { StatusText } from './StatusText';
 import { usePalette } from './theme';
 
 type Props = TextInputProps & { label: string; error?: string | null };
@@ -18,12 +18,12 @@ export function TextField({ label, error, className, ...inputProps }: Props) {
         aria-label={label}
         placeholderTextColor={palette['muted-foreground']}
         className={cx(
-          'min-h-11 rounded-row border bg-muted px-3 py-2 text-body text-foreground',
+          'min-h-11 rounded-row border bg-muted px-3 py-2 text-input text-foreground',
           error ? 'border-destructive' : 'border-muted',
         )}
         {...inputProps}
       />
-      <ErrorText message={error} />
+      <StatusText tone="error" message={error} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { DialogActions } from '@/components/ui/DialogActions';
-import { ErrorText } from '@/components/ui/ErrorText';
+import { StatusText } from '@/components/ui/StatusText';
 import { TrashIcon } from '@/components/ui/icons';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { TextField } from '@/components/ui/TextField';
@@ -83,11 +83,10 @@ export function ServerForm({
         )}
       </View>
       {test.isSuccess && (
-        <AppText variant="secondaryLabel" color="primary" aria-live="polite">
-          {t('services.testPassed')}
-        </AppText>
+        <StatusText tone="success" message={t('services.testPassed')} />
       )}
-      <ErrorText
+      <StatusText
+        tone="error"
         message={
           test.error &&
           t(`services.testErrors.${test.error.reason}`, {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
-import { AppText } from '@/components/ui/AppText';
-import { ErrorText } from '@/components/ui/ErrorText';
+import { StatusText } from '@/components/ui/StatusText';
 import { useToday } from '@/hooks/use-clock';
 import { useDaysWithData } from '@/hooks/use-history';
 import {
@@ -63,11 +62,14 @@ export function DatePicker({
         onSelectDay={selectDay}
       />
       <View className="min-h-5 items-center">
-        {mode === 'range' && <ErrorText message={error} />}
-        {mode === 'range' && !error && (
-          <AppText variant="secondary" aria-live="polite">
-            {t(firstDay ? 'calendar.pickLastDay' : 'calendar.pickFirstDay')}
-          </AppText>
+        {mode === 'range' && (
+          <StatusText
+            tone={error ? 'error' : 'hint'}
+            message={
+              error ??
+              t(firstDay ? 'calendar.pickLastDay' : 'calendar.pickFirstDay')
+            }
+          />
         )}
       </View>
     </View>

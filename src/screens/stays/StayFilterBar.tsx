@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FilterChips, type FilterField } from '@/components/stays/FilterChips';
 import { AppText } from '@/components/ui/AppText';
@@ -25,11 +25,6 @@ export function StayFilterBar({
   const { updateFilter } = useStayFilterActions();
   const [editedField, setEditedField] = useState<FilterField | null>(null);
 
-  function editField(field: FilterField) {
-    Keyboard.dismiss();
-    setEditedField(field);
-  }
-
   return (
     <View className="-mb-1">
       <FilterChips
@@ -38,7 +33,7 @@ export function StayFilterBar({
         units={units}
         onChange={updateFilter}
         onEditPin={() => navigation.navigate('PinPicker')}
-        onEditField={editField}
+        onEditField={setEditedField}
       />
       {withoutAddressCount > 0 && (
         <View className="py-1">
