@@ -11,7 +11,7 @@ import { createRandom } from './random';
 
 export type StreetKind = 'main' | 'riverside' | 'residential' | 'path';
 
-export type Street = { name: string; kind: StreetKind; points: TownPoint[] };
+type Street = { name: string; kind: StreetKind; points: TownPoint[] };
 
 const splitNames = (text: string) => text.trim().split(/,\s+/);
 

@@ -9,7 +9,7 @@ import type { SqlSession, SqlTransaction } from './database';
 import { places } from './schema';
 import { assignStayPlaces } from './stay-places';
 
-export type PlaceInput = Omit<NamedPlace, 'id'> & {
+type PlaceInput = Omit<NamedPlace, 'id'> & {
   /** Absent for a new place. */
   id?: number;
   importId?: number;

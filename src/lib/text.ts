@@ -1,6 +1,6 @@
 export const MAX_NAME_LENGTH = 60;
 
-export type NameError = 'empty' | 'tooLong';
+type NameError = 'empty' | 'tooLong';
 
 /** The form in which searchable text and search queries are compared. */
 export function foldText(text: string): string {

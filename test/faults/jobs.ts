@@ -10,7 +10,7 @@ import { createFix, getTs } from '../support/fixes';
 import { createFile } from '../transfer/support/files';
 
 /** Every hour has a 20-minute stay and a walk. No fix is dropped or collapsed. */
-export function createCommuteFixes(firstIndex: number, fixCount: number) {
+function createCommuteFixes(firstIndex: number, fixCount: number) {
   return Array.from({ length: fixCount }, (_, offset) => {
     const index = firstIndex + offset;
     const phase = index % 120;

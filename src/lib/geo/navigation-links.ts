@@ -1,6 +1,6 @@
 import type { Coordinates } from './coordinates';
 
-export type NavigationMode = 'driving' | 'walking';
+type NavigationMode = 'driving' | 'walking';
 
 const MODE_CODES = { driving: 'd', walking: 'w' };
 

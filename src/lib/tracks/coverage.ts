@@ -4,7 +4,7 @@ import type { TimeWindow } from '@/lib/time/time-window';
 import type { Fix, IncomingFix, StoredFix } from './fix';
 import { measureStepMm } from './step';
 
-export type CoveredWindow = TimeWindow & { lastFix: Fix };
+type CoveredWindow = TimeWindow & { lastFix: Fix };
 
 /** The time span of each stored segment, ignoring fixes of the import in progress. */
 export function listCoveredWindows(

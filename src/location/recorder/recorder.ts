@@ -11,7 +11,7 @@ import {
 } from './recorder-state';
 import { createSynchronizer, type RecorderDependencies } from './synchronizer';
 
-export type Recorder = {
+type Recorder = {
   state: Omit<StoreApi<RecorderState>, 'setState'>;
   /** Synchronizes now and after every relevant change. Returns the unsubscribe function. */
   start(): () => void;

@@ -1,4 +1,4 @@
-export type ServerUrlError = 'malformed' | 'insecure' | 'credentials';
+type ServerUrlError = 'malformed' | 'insecure' | 'credentials';
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
