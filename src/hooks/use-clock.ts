@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 
 import { getCalendarDay } from '@/lib/time/calendar-day';
 import { SECOND_MS } from '@/lib/time/durations';
@@ -37,6 +37,17 @@ const readToday = (clock: Clock) =>
   getCalendarDay(clock.getTime(), clock.getTimeZone());
 
 export const useCurrentTime = () => useClockValue(readTime, SECOND_MS);
-export const useTimeZone = () =>
-  useClockValue(readTimeZone, DAY_POLL_INTERVAL_MS);
-export const useToday = () => useClockValue(readToday, DAY_POLL_INTERVAL_MS);
+
+/** Read once for the whole app, because asking for the time zone is slow on a phone. */
+export function useCalendarPolling() {
+  const timeZone = useClockValue(readTimeZone, DAY_POLL_INTERVAL_MS);
+  const today = useClockValue(readToday, DAY_POLL_INTERVAL_MS);
+  return { timeZone, today };
+}
+
+export const CalendarContext = createContext<ReturnType<
+  typeof useCalendarPolling
+> | null>(null);
+
+export const useTimeZone = () => use(CalendarContext)!.timeZone;
+export const useToday = () => use(CalendarContext)!.today;

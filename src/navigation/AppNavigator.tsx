@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useIsDarkMode, usePalette } from '@/components/ui/theme';
 import { useBackgroundTasks } from '@/hooks/use-background-tasks';
+import { CalendarContext, useCalendarPolling } from '@/hooks/use-clock';
 import { useSetting } from '@/hooks/use-settings';
 import { ImportScreen } from '@/screens/import/ImportScreen';
 import { NearbyScreen } from '@/screens/place/NearbyScreen';
@@ -29,6 +30,7 @@ export function AppNavigator() {
   const isOnboardingDone = useSetting('isOnboardingDone');
   const { background } = usePalette();
   const dark = useIsDarkMode();
+  const calendar = useCalendarPolling();
   useBackgroundTasks();
 
   return (
@@ -40,25 +42,27 @@ export function AppNavigator() {
       }}
       documentTitle={{ enabled: false }}
     >
-      <DialogHost>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {isOnboardingDone ? (
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-          ) : (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          )}
-          <Stack.Screen name="Place" component={PlaceScreen} />
-          <Stack.Screen name="Nearby" component={NearbyScreen} />
-          <Stack.Screen name="StreetView" component={StreetViewScreen} />
-          <Stack.Screen name="PinPicker" component={PinPickerScreen} />
-          <Stack.Screen name="Route" component={RouteScreen} />
-          <Stack.Screen name="Settings" component={SettingsHomeScreen} />
-          <Stack.Screen name="NamedPlaces" component={NamedPlacesScreen} />
-          <Stack.Screen name="Services" component={ServicesScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-        </Stack.Navigator>
-      </DialogHost>
+      <CalendarContext value={calendar}>
+        <DialogHost>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            {isOnboardingDone ? (
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+            ) : (
+              <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            )}
+            <Stack.Screen name="Place" component={PlaceScreen} />
+            <Stack.Screen name="Nearby" component={NearbyScreen} />
+            <Stack.Screen name="StreetView" component={StreetViewScreen} />
+            <Stack.Screen name="PinPicker" component={PinPickerScreen} />
+            <Stack.Screen name="Route" component={RouteScreen} />
+            <Stack.Screen name="Settings" component={SettingsHomeScreen} />
+            <Stack.Screen name="NamedPlaces" component={NamedPlacesScreen} />
+            <Stack.Screen name="Services" component={ServicesScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+          </Stack.Navigator>
+        </DialogHost>
+      </CalendarContext>
     </NavigationContainer>
   );
 }
