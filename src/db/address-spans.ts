@@ -1,4 +1,4 @@
-import { type AddressSpan, findStayAddress } from '@/lib/stays/address-span';
+import { type AddressSpan, findStayAddresses } from '@/lib/stays/address-span';
 import { foldText } from '@/lib/text';
 import type { TimeWindow } from '@/lib/time/time-window';
 
@@ -71,9 +71,14 @@ export async function assignStayAddresses(
   transaction: SqlTransaction,
   window: TimeWindow,
 ) {
-  for (const stay of await readOverlappingStays(transaction, window)) {
-    const spans = await readAddressSpans(transaction, stay);
-    const address = findStayAddress(stay, spans);
+  const stays = await readOverlappingStays(transaction, window);
+  const spans = await readAddressSpans(transaction, {
+    startTs: stays[0]?.startTs ?? 0,
+    endTs: stays.at(-1)?.endTs ?? 0,
+  });
+  const addresses = findStayAddresses(stays, spans);
+  for (const [index, stay] of stays.entries()) {
+    const address = addresses[index] ?? null;
     if (address !== stay.address) {
       await transaction.execute(
         'UPDATE stays SET address = ?, folded_address = ? WHERE start_ts = ?',

@@ -40,8 +40,8 @@ const CONNECTION_PRAGMAS = [
   // A fix leaves the recorder's queue after the commit, so commits must survive power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA secure_delete = ON',
-  // 16 MB holds ten years of stays, so repeated searches decrypt nothing.
-  'PRAGMA cache_size = -16384',
+  // 8 MB holds ten years of stays, so repeated searches decrypt nothing.
+  'PRAGMA cache_size = -8192',
 ];
 
 function createSession(execute: SqlConnection['execute']): SqlSession {

@@ -6,19 +6,19 @@ const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
   type: 'module',
 });
 
-function sendRequest(request: SqliteRequest) {
-  return new Promise<SqlValue[][]>((resolve, reject) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = ({ data: reply }: MessageEvent<SqliteReply>) => {
-      port1.close();
-      if ('error' in reply) {
-        reject(new Error(reply.error));
-      } else {
-        resolve(reply.rows);
-      }
-    };
-    worker.postMessage(request, [port2]);
-  });
+// The worker replies in order.
+const replyHandlers: ((reply: SqliteReply) => void)[] = [];
+worker.onmessage = ({ data }) => replyHandlers.shift()!(data);
+
+async function sendRequest(request: SqliteRequest): Promise<SqlValue[][]> {
+  worker.postMessage(request);
+  const reply = await new Promise<SqliteReply>(resolve =>
+    replyHandlers.push(resolve),
+  );
+  if ('error' in reply) {
+    throw new Error(reply.error);
+  }
+  return reply.rows;
 }
 
 /** SQLite's WebAssembly build, stored in the origin private file system. */

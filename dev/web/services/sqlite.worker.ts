@@ -1,4 +1,5 @@
 import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import { Mutex } from 'async-mutex';
 
 import type { SqlValue } from '@/services/sql-connection';
 
@@ -73,10 +74,13 @@ async function handleRequest(request: SqliteRequest): Promise<SqlValue[][]> {
   return [];
 }
 
-onmessage = async ({ data, ports: [port] }: MessageEvent<SqliteRequest>) => {
-  const reply: SqliteReply = await handleRequest(data).then(
-    rows => ({ rows }),
-    (error: Error) => ({ error: error.message }),
-  );
-  port!.postMessage(reply);
-};
+const requestMutex = new Mutex();
+
+onmessage = ({ data }: MessageEvent<SqliteRequest>) =>
+  requestMutex.runExclusive(async () => {
+    const reply: SqliteReply = await handleRequest(data).then(
+      rows => ({ rows }),
+      (error: Error) => ({ error: error.message }),
+    );
+    postMessage(reply);
+  });

@@ -11,10 +11,7 @@ export type AddressSpan = TimeWindow &
   Coordinates & { address: string; importId: number | null };
 
 /** The address of the nearby span that shares the most time with stay. */
-export function findStayAddress(
-  stay: Stay,
-  spans: AddressSpan[],
-): string | null {
+function findStayAddress(stay: Stay, spans: AddressSpan[]): string | null {
   let address: string | null = null;
   let maxOverlapMs = 0;
   for (const span of spans) {
@@ -29,4 +26,19 @@ export function findStayAddress(
     }
   }
   return address;
+}
+
+/** stays and spans are both in time order, so one pass pairs them. */
+export function findStayAddresses(stays: Stay[], spans: AddressSpan[]) {
+  let startIndex = 0;
+  let endIndex = 0;
+  return stays.map(stay => {
+    while ((spans[startIndex]?.endTs ?? Infinity) <= stay.startTs) {
+      startIndex++;
+    }
+    while ((spans[endIndex]?.startTs ?? Infinity) < stay.endTs) {
+      endIndex++;
+    }
+    return findStayAddress(stay, spans.slice(startIndex, endIndex));
+  });
 }

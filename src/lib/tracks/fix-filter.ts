@@ -1,6 +1,7 @@
 // Decides what one incoming fix does to the history before it.
 import { hasValidCoordinates } from '@/lib/geo/coordinates';
-import { DAY_MS, MINUTE_MS } from '@/lib/time/durations';
+import { METRES_PER_DEGREE } from '@/lib/geo/distance';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
 
 import type { FixMark, IncomingFix, StoredFix } from './fix';
 import {
@@ -11,6 +12,7 @@ import {
 } from './step';
 
 export const MAX_ACCURACY_M = 100;
+const MAX_DEGREES_PER_MS = MAX_SPEED_MPS / METRES_PER_DEGREE / SECOND_MS;
 const COLLAPSE_DISTANCE_MM = 5000;
 const WALKING_SPEED_MPS = 1.4;
 const MAX_INFERRED_REST_MS = 3 * DAY_MS;
@@ -159,6 +161,17 @@ function holdJump(
   return filterFix(filter, fix);
 }
 
+/** True for most points: moving, and no jump even by an overestimate that needs no trigonometry. */
+function isOrdinaryMovement(previousFix: StoredFix, fix: IncomingFix): boolean {
+  const degrees =
+    Math.abs(fix.lat - previousFix.lat) + Math.abs(fix.lon - previousFix.lon);
+  return (
+    fix.kind === 'point' &&
+    (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS &&
+    degrees <= MAX_DEGREES_PER_MS * (fix.arrivedTs - previousFix.timestamp)
+  );
+}
+
 function filterStep(
   filter: FixFilter,
   previousFix: StoredFix,
@@ -218,5 +231,7 @@ export function filterFix(filter: FixFilter, fix: IncomingFix): FixOutcome {
   if (mark === 'resume' || fix.kind === 'restored') {
     return appendFix(filter, fix, mark === 'resume');
   }
-  return filterStep(filter, previousFix, fix, mark);
+  return mark === null && isOrdinaryMovement(previousFix, fix)
+    ? appendFix(filter, fix, false)
+    : filterStep(filter, previousFix, fix, mark);
 }

@@ -5,20 +5,18 @@ import type { IncomingFix } from '@/lib/tracks/fix';
 import type { OutcomeCounts } from '@/lib/tracks/fix-filter';
 import type { ProgressReporter } from '@/transfer/job';
 
+import { FIXES_PER_TRANSACTION } from '../derive-history';
 import type { HistoryContext } from '../history-context';
 import { createImportMerger } from '../import-fixes';
 import { restoreBackupLists } from './restore-backup';
 import type { StagedImport } from './stage-import';
 
-/** About 30 ms of work without a JIT. */
-const FIXES_PER_BATCH = 1000;
-
 async function* takeBatches(database: AppDatabase, sourceIndex: number) {
   let fixes: IncomingFix[] = [];
   for await (const hourFixes of takeStagedFixes(database, sourceIndex)) {
     fixes = fixes.concat(hourFixes);
-    while (fixes.length >= FIXES_PER_BATCH) {
-      yield fixes.splice(0, FIXES_PER_BATCH);
+    while (fixes.length >= FIXES_PER_TRANSACTION) {
+      yield fixes.splice(0, FIXES_PER_TRANSACTION);
     }
   }
   yield fixes;
