@@ -12,6 +12,7 @@ import {
   createFix,
   createVisit,
   createWalkFixes,
+  getPosition,
   getTs,
   getWindow,
 } from '../support/fixes';
@@ -120,4 +121,16 @@ describe('the first trip after the clocks went forward overnight', () => {
     const totals = await measureWindow(database, getWindow(29_800, 30_000));
     expect(totals.utcOffsetsMin).toEqual(expectedOffsets);
   });
+});
+
+test('a gap around an isolated outlier runs between the fixes on either side', async () => {
+  const { database } = await createRecordedHistory([
+    createFix(0, 0),
+    createFix(5000, 200_000),
+    createFix(10_000, 900),
+  ]);
+  const { items } = await readTimeline(database, UNBOUNDED_WINDOW, []);
+  expect(items).toMatchObject([
+    { kind: 'gap', from: getPosition(0), to: getPosition(900) },
+  ]);
 });

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatLength, formatTimeSpan, type UnitSystem } from '@/i18n/format';
 import { formatWindowEdges } from '@/i18n/format-window';
 import { i18n } from '@/i18n/i18n';
+import { measureDistanceM } from '@/lib/geo/distance';
 import { getPlaceLabel } from '@/lib/stays/place-label';
 import type { Stay } from '@/lib/stays/stay';
 import { areWindowsEqual, type TimeWindow } from '@/lib/time/time-window';
@@ -70,8 +71,8 @@ function TimelineRow({
       />
     );
   }
-  const distance = formatLength(item.distanceMm / 1000, units);
   if (item.kind === 'gap') {
+    const distance = formatLength(measureDistanceM(item.from, item.to), units);
     return (
       <ListRow
         icon={CircleDashedIcon}
@@ -86,7 +87,9 @@ function TimelineRow({
     <ListRow
       icon={ArrowRightIcon}
       tone="trip"
-      title={t('timeline.trip', { distance })}
+      title={t('timeline.trip', {
+        distance: formatLength(item.distanceMm / 1000, units),
+      })}
       details={[times]}
       value={duration}
       accessibilityHint={t('timeline.tripHint')}

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/lib/geo/coordinates';
 import type { Stay } from '@/lib/stays/stay';
 import {
   clipWindow,
@@ -7,29 +8,52 @@ import {
 } from '@/lib/time/time-window';
 
 import type { Fix } from './fix';
-import { measureDistanceMm, measureStepMm } from './step';
+import { measureStepMm } from './step';
 
-export type TimelineItem = TimeWindow & { utcOffsetsMin: WindowOffsets } & (
-    | { kind: 'stay'; stay: Stay }
-    | { kind: 'trip'; distanceMm: number }
-    // The straight line across the gap, which counts toward no total.
-    | { kind: 'gap'; distanceMm: number }
-  );
+type ItemTimes = TimeWindow & { utcOffsetsMin: WindowOffsets };
+type StayItem = ItemTimes & { kind: 'stay'; stay: Stay };
+type TripItem = ItemTimes & { kind: 'trip'; distanceMm: number };
+type GapItem = ItemTimes & { kind: 'gap'; from: Coordinates; to: Coordinates };
+
+export type TimelineItem = StayItem | TripItem | GapItem;
 
 /** Items are consecutive. Trip distances plus withinStaysMm equal the window's distance. */
 export type Timeline = { items: TimelineItem[]; withinStaysMm: number };
 
-type Interval = Exclude<TimelineItem, { kind: 'stay' }>;
+function createStepItem(from: Fix, to: Fix): TripItem | GapItem {
+  const window = { startTs: from.timestamp, endTs: to.arrivedTs };
+  const distanceMm = measureStepMm(from, to);
+  if (distanceMm === null) {
+    const utcOffsetsMin = {
+      startTs: from.utcOffsetMin,
+      endTs: to.utcOffsetMin,
+    };
+    return { kind: 'gap', ...window, utcOffsetsMin, from, to };
+  }
+  // The clocks may have changed since `from` arrived, so only `to` has a current offset.
+  return {
+    kind: 'trip',
+    ...window,
+    utcOffsetsMin: createUniformOffsets(to.utcOffsetMin),
+    distanceMm,
+  };
+}
 
 /** Extends the last item if it is of the same kind. */
-function appendInterval(items: TimelineItem[], interval: Interval) {
+function appendItem(items: TimelineItem[], item: TripItem | GapItem) {
   const lastItem = items.at(-1);
-  if (lastItem?.kind === interval.kind) {
-    lastItem.endTs = interval.endTs;
-    lastItem.utcOffsetsMin.endTs = interval.utcOffsetsMin.endTs;
-    lastItem.distanceMm += interval.distanceMm;
-  } else if (interval.endTs > interval.startTs) {
-    items.push(interval);
+  if (lastItem?.kind !== item.kind) {
+    if (item.endTs > item.startTs) {
+      items.push(item);
+    }
+    return;
+  }
+  lastItem.endTs = item.endTs;
+  lastItem.utcOffsetsMin.endTs = item.utcOffsetsMin.endTs;
+  if (lastItem.kind === 'trip' && item.kind === 'trip') {
+    lastItem.distanceMm += item.distanceMm;
+  } else if (lastItem.kind === 'gap' && item.kind === 'gap') {
+    lastItem.to = item.to;
   }
 }
 
@@ -58,28 +82,15 @@ export function createTimeline(
         ? candidate
         : null;
 
-    if (previousFix) {
-      const stepMm = measureStepMm(previousFix, fix);
-      if (stay && stay === previousStay) {
-        withinStaysMm += stepMm ?? 0;
-      } else {
-        appendInterval(items, {
-          kind: stepMm === null ? 'gap' : 'trip',
-          startTs: previousFix.timestamp,
-          endTs: fix.arrivedTs,
-          utcOffsetsMin: {
-            // The clocks may have changed since previousFix arrived, but not during one step.
-            startTs: (stepMm === null ? previousFix : fix).utcOffsetMin,
-            endTs: fix.utcOffsetMin,
-          },
-          distanceMm: stepMm ?? measureDistanceMm(previousFix, fix),
-        });
-      }
+    if (previousFix && stay && stay === previousStay) {
+      withinStaysMm += measureStepMm(previousFix, fix) ?? 0;
+    } else if (previousFix) {
+      appendItem(items, createStepItem(previousFix, fix));
     }
 
     if (!stay) {
       const { arrivedTs: startTs, timestamp: endTs, utcOffsetMin } = fix;
-      appendInterval(items, {
+      appendItem(items, {
         kind: 'trip',
         startTs,
         endTs,
