@@ -60,6 +60,8 @@ async function initializeConnection(connection: SqlConnection) {
       await connection.execute(pragma);
     }
     await applyMigrations(connection, schemaVersion);
+    // If the newest page is corrupt, nothing can be recorded; failing here offers a way out.
+    await connection.execute('SELECT max(arrived_ts) FROM fixes');
   } catch (error) {
     await connection.close();
     throw error;

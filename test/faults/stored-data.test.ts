@@ -56,6 +56,27 @@ test('a corrupt database is refused and left untouched', async () => {
   expect(readFileSync(filePath)).toEqual(bytes);
 });
 
+test('a database whose newest fixes are corrupt is refused', async () => {
+  const filePath = createDatabasePath();
+  const database = await openAppDatabase(openNodeConnection(filePath));
+  const [[pageNumber]] = await database.execute(
+    "SELECT rootpage FROM sqlite_master WHERE name = 'fixes'",
+  );
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  const corruptPath = createDatabasePath();
+  writeFileSync(
+    corruptPath,
+    readFileSync(filePath).fill(
+      0xff,
+      (pageNumber - 1) * 4096,
+      pageNumber * 4096,
+    ),
+  );
+  await expect(
+    openAppDatabase(openNodeConnection(corruptPath)),
+  ).rejects.toMatchObject({ code: 'SQLITE_CORRUPT' });
+});
+
 test('a database from a newer release is refused and left untouched', async () => {
   const filePath = createDatabasePath();
   await openNodeConnection(filePath).execute('PRAGMA user_version = 999');
