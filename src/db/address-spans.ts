@@ -6,17 +6,20 @@ import { insertRows } from './bulk-insert';
 import type { SqlSession, SqlTransaction } from './database';
 import { readOverlappingStays, selectStays } from './stays';
 
+const NO_LIMIT = -1;
+
 /** The spans that share more than an instant with window, oldest first. */
 export async function readAddressSpans(
   session: SqlSession,
   window: TimeWindow,
+  limit = NO_LIMIT,
 ): Promise<AddressSpan[]> {
   const rows = await session.execute(
     `SELECT start_ts, end_ts, lat, lon, address, import_id FROM address_spans
      WHERE start_ts >= coalesce((SELECT max(start_ts) FROM address_spans WHERE start_ts <= ?), 0)
        AND start_ts < ? AND end_ts > ?
-     ORDER BY start_ts`,
-    [window.startTs, window.endTs, window.startTs],
+     ORDER BY start_ts LIMIT ?`,
+    [window.startTs, window.endTs, window.startTs, limit],
   );
   return rows.map(
     ([startTs, endTs, lat, lon, address, importId]) =>

@@ -48,6 +48,20 @@ function* paginateItems(items: Record<string, unknown>[], schema: ZodObject) {
   }
 }
 
+async function* paginateAddressSpans(database: AppDatabase) {
+  const readPage = (startTs: number) =>
+    readAddressSpans(
+      database,
+      { ...UNBOUNDED_WINDOW, startTs },
+      ITEMS_PER_PAGE,
+    );
+  let spans = await readPage(0);
+  while (spans.length > 0) {
+    yield* paginateItems(spans, addressSpanSchema);
+    spans = await readPage(spans.at(-1)!.endTs);
+  }
+}
+
 async function* paginateFixes(database: AppDatabase) {
   const window = (await readHistoryExtent(database)) ?? UNBOUNDED_WINDOW;
   for await (const { fixes, fraction } of readFixPages(database, window)) {
@@ -84,8 +98,7 @@ async function* formatBackup(
   yield* formatList('namedPlaces', paginateItems(places, namedPlaceSchema));
   const routes = (await readSavedRoutes(database)).reverse();
   yield* formatList('savedRoutes', paginateItems(routes, savedRouteSchema));
-  const spans = await readAddressSpans(database, UNBOUNDED_WINDOW);
-  yield* formatList('addressSpans', paginateItems(spans, addressSpanSchema));
+  yield* formatList('addressSpans', paginateAddressSpans(database));
   yield* formatList('fixes', paginateFixes(database));
   yield { text: '}\n', fraction: 1 };
 }
