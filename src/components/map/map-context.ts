@@ -18,9 +18,9 @@ export const MAP_Z_INDEX = {
   dimmedLine: 1,
   casing: 2,
   line: 3,
-  stay: 4,
-  label: 5,
-  endpoint: 6,
+  endpoint: 4,
+  stay: 5,
+  label: 6,
   position: 7,
   pin: 8,
 };

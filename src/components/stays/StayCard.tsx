@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import {
   BinocularsIcon,
+  type LucideIcon,
   MapIcon,
   MapPinIcon,
   NavigationIcon,
@@ -19,6 +20,8 @@ import type { Stay } from '@/lib/stays/stay';
 import type { CalendarDay } from '@/lib/time/calendar-day';
 import { createUniformOffsets } from '@/lib/time/time-window';
 
+const MIN_WIDTH_FOR_ICONS = 350;
+
 type Props = {
   stay: Stay;
   today: CalendarDay;
@@ -32,10 +35,14 @@ export function StayCard({ stay, today, ...actions }: Props) {
   const { t } = useTranslation();
   const { title, subtitle } = getPlaceLabel(stay);
   const utcOffsetsMin = createUniformOffsets(stay.utcOffsetMin);
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const getOptionalIcon = (icon: LucideIcon) =>
+    hasRoomForIcons ? icon : undefined;
+
   return (
     <Card testID="stay-card" className="mb-2.5 px-3.5 pt-1">
       <ListRow
-        icon={stay.placeName ? TagIcon : MapPinIcon}
+        icon={getOptionalIcon(stay.placeName ? TagIcon : MapPinIcon)}
         tone="stay"
         title={title}
         details={[
@@ -57,17 +64,17 @@ export function StayCard({ stay, today, ...actions }: Props) {
       />
       <View className="mt-1 flex-row flex-wrap justify-between gap-x-1.5 border-t border-border">
         <LinkButton
-          icon={BinocularsIcon}
+          icon={getOptionalIcon(BinocularsIcon)}
           label={t('place.streetView')}
           onPress={actions.onOpenStreetView}
         />
         <LinkButton
-          icon={NavigationIcon}
+          icon={getOptionalIcon(NavigationIcon)}
           label={t('stays.navigate')}
           onPress={actions.onNavigate}
         />
         <LinkButton
-          icon={MapIcon}
+          icon={getOptionalIcon(MapIcon)}
           label={t('stays.showOnMap')}
           onPress={actions.onShowOnMap}
         />

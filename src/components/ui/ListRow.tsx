@@ -30,7 +30,7 @@ export function ListRow(props: Props) {
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View className="flex-1">
         <AppText
-          variant={icon ? 'label' : 'body'}
+          variant={icon || tone ? 'label' : 'body'}
           color={tone === 'destructive' ? 'destructive' : 'foreground'}
           numberOfLines={2}
         >

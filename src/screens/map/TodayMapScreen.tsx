@@ -45,7 +45,7 @@ export function TodayMapScreen() {
   const [sheetHeight, measureSheet] = useMeasuredHeight(ESTIMATED_SHEET_HEIGHT);
   const [pin, setPin] = useState<DescribedPosition | null>(null);
   const query = useHistoryView(getDayWindow(useToday(), useTimeZone()));
-  const { camera, centerCamera } = useTodayCamera(query.data);
+  const { camera, centerCamera } = useTodayCamera(query.data, pin !== null);
   const segments = query.data?.segments ?? [];
   const stays = query.data?.stays ?? [];
 
