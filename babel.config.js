@@ -8,7 +8,9 @@ module.exports = {
     [
       'module-resolver',
       {
-        alias: { '@': sourceDirectory },
+        // Relative, because Metro shares its transform cache between checkouts.
+        alias: { '@': './src' },
+        cwd: __dirname,
         extensions: ['.js', '.ts', '.tsx', '.json'],
       },
     ],
