@@ -102,18 +102,29 @@ export async function saveAddressSpan(
   await assignStayAddresses(transaction, span);
 }
 
-/** Deletes importId's spans that start in window, and returns their times. */
+/** Deletes importId's spans that start in window. Call assignStayAddresses afterwards. */
 export async function deleteImportedAddressSpans(
   transaction: SqlTransaction,
   window: TimeWindow,
   importId: number,
-): Promise<TimeWindow[]> {
-  const rows = await transaction.execute(
-    `DELETE FROM address_spans WHERE start_ts BETWEEN ? AND ? AND import_id = ?
-     RETURNING start_ts, end_ts`,
+) {
+  await transaction.execute(
+    'DELETE FROM address_spans WHERE start_ts BETWEEN ? AND ? AND import_id = ?',
     [window.startTs, window.endTs, importId],
   );
-  return rows.map(([startTs, endTs]) => ({ startTs, endTs }) as TimeWindow);
+}
+
+/** Addresses looked up for imported stays have no import id; they go when no fix is left in their time. */
+export async function deleteOrphanedAddressSpans(
+  transaction: SqlTransaction,
+  window: TimeWindow,
+) {
+  await transaction.execute(
+    `DELETE FROM address_spans
+     WHERE start_ts BETWEEN ? AND ? AND import_id IS NULL AND start_ts > coalesce(
+       (SELECT timestamp FROM fixes WHERE arrived_ts < end_ts ORDER BY arrived_ts DESC LIMIT 1), 0)`,
+    [window.startTs, window.endTs],
+  );
 }
 
 export async function fillMissingStayAddresses(

@@ -1,7 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { TimeWindow } from '@/lib/time/time-window';
-
 import type { SqlSession, SqlTransaction } from './database';
 import { imports, places, savedRoutes } from './schema';
 
@@ -88,17 +86,4 @@ export async function readImportedPlaceIds(
     .from(places)
     .where(eq(places.importId, importId));
   return rows.map(row => row.id);
-}
-
-/** Addresses looked up for imported stays have no import id; they go when no fix is left in their time. */
-export async function deleteOrphanedAddressSpans(
-  transaction: SqlTransaction,
-  window: TimeWindow,
-) {
-  await transaction.execute(
-    `DELETE FROM address_spans
-     WHERE start_ts BETWEEN ? AND ? AND import_id IS NULL AND start_ts > coalesce(
-       (SELECT timestamp FROM fixes WHERE arrived_ts < end_ts ORDER BY arrived_ts DESC LIMIT 1), 0)`,
-    [window.startTs, window.endTs],
-  );
 }

@@ -57,15 +57,9 @@ export async function deleteImportedFixes(
         batch,
         importId,
       );
-      const deletedSpans = await deleteImportedAddressSpans(
-        transaction,
-        batch,
-        importId,
-      );
+      await deleteImportedAddressSpans(transaction, batch, importId);
       await updateDerivedData(history, transaction, batch);
-      for (const span of deletedSpans) {
-        await assignStayAddresses(transaction, span);
-      }
+      await assignStayAddresses(transaction, batch);
       await updateRouteAvailability(transaction, batch, deletedWindows);
       return batch.endTs + 1;
     });

@@ -1,8 +1,8 @@
 import { deleteUnusedAddresses } from '@/db/address-cache';
+import { deleteOrphanedAddressSpans } from '@/db/address-spans';
 import type { AppDatabase, SqlSession, SqlTransaction } from '@/db/database';
 import {
   deleteImportedRoutes,
-  deleteOrphanedAddressSpans,
   type ImportRow,
   readImportedPlaceIds,
   readNewestImport,
