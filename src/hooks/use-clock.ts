@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { getCalendarDay } from '@/lib/time/calendar-day';
 import { SECOND_MS } from '@/lib/time/durations';
@@ -22,7 +23,10 @@ function useClockValue<Value>(
     if (!isForeground) {
       return;
     }
-    const refreshValue = () => setValue(readValue(clock));
+    function refreshValue() {
+      const newValue = readValue(clock);
+      setValue(oldValue => (shallow(oldValue, newValue) ? oldValue : newValue));
+    }
     refreshValue();
     const intervalId = setInterval(refreshValue, intervalMs);
     return () => clearInterval(intervalId);
@@ -32,17 +36,17 @@ function useClockValue<Value>(
 }
 
 const readTime = (clock: Clock) => clock.getTime();
-const readTimeZone = (clock: Clock) => clock.getTimeZone();
-const readToday = (clock: Clock) =>
-  getCalendarDay(clock.getTime(), clock.getTimeZone());
+
+function readCalendar(clock: Clock) {
+  const timeZone = clock.getTimeZone();
+  return { timeZone, today: getCalendarDay(clock.getTime(), timeZone) };
+}
 
 export const useCurrentTime = () => useClockValue(readTime, SECOND_MS);
 
 /** Read once for the whole app, because asking for the time zone is slow on a phone. */
 export function useCalendarPolling() {
-  const timeZone = useClockValue(readTimeZone, DAY_POLL_INTERVAL_MS);
-  const today = useClockValue(readToday, DAY_POLL_INTERVAL_MS);
-  return { timeZone, today };
+  return useClockValue(readCalendar, DAY_POLL_INTERVAL_MS);
 }
 
 export const CalendarContext = createContext<ReturnType<

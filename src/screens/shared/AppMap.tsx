@@ -11,19 +11,17 @@ import type { MapCanvasProps } from '@/services/map';
 /** What the enclosing map shows. Null until it has been laid out. */
 export const MapViewportContext = createContext<GeoBounds | null>(null);
 
-type Props = Omit<MapCanvasProps, 'layer' | 'accessibilityLabel'>;
+type Props = Omit<
+  MapCanvasProps,
+  'layer' | 'accessibilityLabel' | 'onViewportChange'
+>;
 
-export function AppMap({ onViewportChange, ...canvasProps }: Props) {
+export function AppMap(canvasProps: Props) {
   const { t } = useTranslation();
   const { Canvas } = useMapComponents();
   const layer = useSetting('mapLayer');
   const [viewport, setViewport] = useState<GeoBounds | null>(null);
   const isBehindStatusBar = useIsFocused() && canvasProps.insets.top > 0;
-
-  function handleViewportChange(newViewport: GeoBounds) {
-    setViewport(newViewport);
-    onViewportChange?.(newViewport);
-  }
 
   return (
     <MapViewportContext value={viewport}>
@@ -33,7 +31,7 @@ export function AppMap({ onViewportChange, ...canvasProps }: Props) {
       <Canvas
         layer={layer}
         accessibilityLabel={t('map.label')}
-        onViewportChange={handleViewportChange}
+        onViewportChange={setViewport}
         {...canvasProps}
       />
     </MapViewportContext>

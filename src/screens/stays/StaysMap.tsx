@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { View } from 'react-native';
 
 import { StayFigures } from '@/components/stays/StayFigures';
@@ -8,13 +8,20 @@ import { Card } from '@/components/ui/Card';
 import { useTabBarInset } from '@/components/ui/PillTabBar';
 import { useMeasuredHeight } from '@/hooks/use-measured-height';
 import { useStayExtent, useStayGroups } from '@/hooks/use-stay-groups';
-import type { GeoBounds } from '@/lib/geo/bounds';
+import type { Coordinates } from '@/lib/geo/coordinates';
 import { measureDistanceM } from '@/lib/geo/distance';
 import { DEFAULT_PLACE_RADIUS_M } from '@/lib/stays/named-place';
 import type { StayCriteria } from '@/lib/stays/stay-filter';
 import type { StayGroup, StaySummary } from '@/lib/stays/stay-statistics';
-import { AppMap } from '@/screens/shared/AppMap';
-import type { CameraTarget } from '@/services/map';
+import { AppMap, MapViewportContext } from '@/screens/shared/AppMap';
+
+type GroupsProps = { criteria: StayCriteria; onPress(group: StayGroup): void };
+
+function VisibleStayGroups({ criteria, onPress }: GroupsProps) {
+  const viewport = use(MapViewportContext);
+  const groups = useStayGroups(criteria, viewport).data ?? [];
+  return <StayGroupMarkers groups={groups} onPress={onPress} />;
+}
 
 export function StaysMap({
   criteria,
@@ -26,13 +33,12 @@ export function StaysMap({
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
   const [cardHeight, measureCard] = useMeasuredHeight(64);
-  const [viewport, setViewport] = useState<GeoBounds | null>(null);
   const [zoom, setZoom] = useState<{
     criteria: StayCriteria;
-    camera: CameraTarget;
+    count: number;
+    points: Coordinates[];
   } | null>(null);
   const extent = useStayExtent(criteria).data ?? { key: '', points: [] };
-  const groups = useStayGroups(criteria, viewport).data ?? [];
 
   /** Opens a single place, or zooms in on several. */
   function handleGroupPress({ lat, lon, corners }: StayGroup) {
@@ -45,7 +51,8 @@ export function StaysMap({
     } else {
       setZoom({
         criteria,
-        camera: { key: JSON.stringify([viewport, lat, lon]), points: corners },
+        count: (zoom?.count ?? 0) + 1,
+        points: corners,
       });
     }
   }
@@ -53,11 +60,14 @@ export function StaysMap({
   return (
     <View className="flex-1 overflow-hidden border-t border-border">
       <AppMap
-        camera={zoom?.criteria === criteria ? zoom.camera : extent}
+        camera={
+          zoom?.criteria === criteria
+            ? { key: `zoom-${zoom.count}`, points: zoom.points }
+            : extent
+        }
         insets={{ top: 0, bottom: tabBarInset + cardHeight }}
-        onViewportChange={setViewport}
       >
-        <StayGroupMarkers groups={groups} onPress={handleGroupPress} />
+        <VisibleStayGroups criteria={criteria} onPress={handleGroupPress} />
       </AppMap>
       <View
         className="absolute inset-x-4"
