@@ -1,7 +1,7 @@
 import { openAppDatabase } from '@/db/database';
 import type { HistoryContext } from '@/location/history-context';
 import type { Clock } from '@/services/clock';
-import { loadSettingsStore } from '@/stores/settings';
+import { loadSettingsStore, selectStayThresholds } from '@/stores/settings';
 
 import { openNodeConnection } from './sqlite-connection';
 
@@ -24,10 +24,7 @@ export async function openNodeHistory({
   const history: HistoryContext = {
     database: await openAppDatabase(connection),
     clock,
-    getStayThresholds: () => ({
-      radiusM: settings.getState().stayRadiusM,
-      minMinutes: settings.getState().stayMinMinutes,
-    }),
+    getStayThresholds: () => selectStayThresholds(settings.getState()),
   };
   return { ...history, settings };
 }

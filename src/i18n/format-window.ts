@@ -1,6 +1,6 @@
 import {
-  CALENDAR_DAY_PATTERN,
   type CalendarDay,
+  getCalendarDayAtOffset,
 } from '@/lib/time/calendar-day';
 import { DAY_MS } from '@/lib/time/durations';
 import { formatLocalTime } from '@/lib/time/local-time';
@@ -18,16 +18,8 @@ export function formatDatedWindow(
   utcOffsetsMin: WindowOffsets,
   today: CalendarDay,
 ): string {
-  const firstDay = formatLocalTime(
-    startTs,
-    utcOffsetsMin.startTs,
-    CALENDAR_DAY_PATTERN,
-  );
-  const lastDay = formatLocalTime(
-    endTs,
-    utcOffsetsMin.endTs,
-    CALENDAR_DAY_PATTERN,
-  );
+  const firstDay = getCalendarDayAtOffset(startTs, utcOffsetsMin.startTs);
+  const lastDay = getCalendarDayAtOffset(endTs, utcOffsetsMin.endTs);
   const start = `${formatDayWithWeekday(firstDay, today)} · ${formatHourMinute(startTs, utcOffsetsMin.startTs)}`;
   const endTime = formatHourMinute(endTs, utcOffsetsMin.endTs);
   if (firstDay === lastDay) {

@@ -4,7 +4,7 @@ import { createRecorder } from '@/location/recorder/recorder';
 import { createAddressResolver } from '@/lookups/address-resolver';
 import { createLookupClient } from '@/lookups/lookup-client';
 import type { Services } from '@/services/services';
-import { loadSettingsStore } from '@/stores/settings';
+import { loadSettingsStore, selectStayThresholds } from '@/stores/settings';
 import { loadStayFilterStore } from '@/stores/stay-filter';
 
 import { createImportSession } from './import-session';
@@ -25,10 +25,7 @@ async function createRuntime(services: Services) {
   const history: HistoryContext = {
     database,
     clock,
-    getStayThresholds() {
-      const { stayRadiusM, stayMinMinutes } = settings.getState();
-      return { radiusM: stayRadiusM, minMinutes: stayMinMinutes };
-    },
+    getStayThresholds: () => selectStayThresholds(settings.getState()),
   };
   const lookups = createLookupClient(services, settings);
   const recorder = createRecorder({

@@ -1,13 +1,15 @@
 import type { Coordinates } from '@/lib/geo/coordinates';
 import type { FixMark } from '@/lib/tracks/fix';
 
-export const SAMPLING_INTERVALS_S = {
+export const SAMPLING_MODES = ['batterySaver', 'balanced', 'precise'] as const;
+
+export type SamplingMode = (typeof SAMPLING_MODES)[number];
+
+export const SAMPLING_INTERVALS_S: Record<SamplingMode, number> = {
   batterySaver: 60,
   balanced: 15,
   precise: 5,
-} as const;
-
-export type SamplingMode = keyof typeof SAMPLING_INTERVALS_S;
+};
 
 export type PermissionLevel = 'foreground' | 'background';
 

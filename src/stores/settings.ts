@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { DEFAULT_STAY_THRESHOLDS } from '@/lib/stays/stay';
+import { DEFAULT_STAY_THRESHOLDS, type StayThresholds } from '@/lib/stays/stay';
 import { validateServerUrl } from '@/services/http/server-url';
+import { SAMPLING_MODES } from '@/services/position-source';
 import type { KeyValueStorage } from '@/services/services';
 
 import {
@@ -10,6 +11,7 @@ import {
   type PersistedStore,
 } from './persisted-store';
 
+export const UNIT_SYSTEMS = ['km', 'mi'] as const;
 export const STAY_RADIUS_RANGE_M = { min: 25, max: 500 };
 export const STAY_MINUTES_RANGE = { min: 1, max: 120 };
 
@@ -20,9 +22,7 @@ const serverUrlSchema = z
   .catch(null);
 
 export const settingsSchema = z.object({
-  samplingMode: z
-    .enum(['batterySaver', 'balanced', 'precise'])
-    .catch('balanced'),
+  samplingMode: z.enum(SAMPLING_MODES).catch('balanced'),
   stayRadiusM: createIntegerSchema(
     STAY_RADIUS_RANGE_M,
     DEFAULT_STAY_THRESHOLDS.radiusM,
@@ -31,7 +31,7 @@ export const settingsSchema = z.object({
     STAY_MINUTES_RANGE,
     DEFAULT_STAY_THRESHOLDS.minMinutes,
   ),
-  units: z.enum(['km', 'mi']).catch('km'),
+  units: z.enum(UNIT_SYSTEMS).catch('km'),
   mapLayer: z.enum(['standard', 'satellite']).catch('standard'),
   travelMode: z.enum(['driving', 'walking']).catch('driving'),
   isSpeedColorEnabled: z.boolean().catch(false),
@@ -48,4 +48,11 @@ export type SettingsStore = PersistedStore<Settings>;
 
 export function loadSettingsStore(storage: KeyValueStorage) {
   return loadPersistedStore(storage, 'settings', settingsSchema);
+}
+
+export function selectStayThresholds({
+  stayRadiusM,
+  stayMinMinutes,
+}: Settings): StayThresholds {
+  return { radiusM: stayRadiusM, minMinutes: stayMinMinutes };
 }

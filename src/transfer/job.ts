@@ -1,3 +1,4 @@
+import { clampNumber } from '@/lib/numbers';
 import type { ProgressListener } from '@/lib/progress';
 
 export type JobOptions = {
@@ -30,7 +31,7 @@ export function createProgressReporter({
   let maxFraction = 0;
 
   return async fraction => {
-    maxFraction = Math.min(1, Math.max(maxFraction, fraction));
+    maxFraction = clampNumber(fraction, maxFraction, 1);
     // The absolute difference keeps the job yielding after the clock is set back.
     if (Math.abs(Date.now() - lastYieldTs) >= MAX_BLOCKING_MS) {
       onProgress?.(maxFraction);

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/lib/numbers';
+
 import {
   type Coordinates,
   RADIANS_PER_DEGREE,
@@ -52,7 +54,7 @@ export function computeCameraBounds(points: Coordinates[]): GeoBounds | null {
     return null;
   }
   const latitudes = points.map(({ lat }) =>
-    Math.max(-MAX_MAP_LAT, Math.min(MAX_MAP_LAT, lat)),
+    clampNumber(lat, -MAX_MAP_LAT, MAX_MAP_LAT),
   );
   const lat = widenExtent(computeExtent(latitudes), MIN_CAMERA_SPAN_DEGREES);
   const lonScale = Math.cos(((lat.min + lat.max) / 2) * RADIANS_PER_DEGREE);

@@ -7,7 +7,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { formatLocalTime, getUtcOffsetMin } from './local-time';
+import { getUtcOffsetMin, getWallClockDate } from './local-time';
 import type { TimeWindow } from './time-window';
 
 /** A date with no time zone, as `yyyy-MM-dd`. */
@@ -16,18 +16,29 @@ export type CalendarDay = string;
 /** Both days are inclusive. */
 export type CalendarRange = { firstDay: CalendarDay; lastDay: CalendarDay };
 
-export const CALENDAR_DAY_PATTERN = 'yyyy-MM-dd';
+export function convertToCalendarDay(date: Date): CalendarDay {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function getCalendarDayAtOffset(
+  timestamp: number,
+  utcOffsetMin: number,
+): CalendarDay {
+  return convertToCalendarDay(getWallClockDate(timestamp, utcOffsetMin));
+}
 
 export function getCalendarDay(
   timestamp: number,
   timeZone: string,
 ): CalendarDay {
-  const utcOffsetMin = getUtcOffsetMin(timestamp, timeZone);
-  return formatLocalTime(timestamp, utcOffsetMin, CALENDAR_DAY_PATTERN);
+  return getCalendarDayAtOffset(
+    timestamp,
+    getUtcOffsetMin(timestamp, timeZone),
+  );
 }
 
 export function addCalendarDays(day: CalendarDay, count: number): CalendarDay {
-  return format(addDays(new UTCDate(day), count), CALENDAR_DAY_PATTERN);
+  return convertToCalendarDay(addDays(new UTCDate(day), count));
 }
 
 export function countCalendarDays({ firstDay, lastDay }: CalendarRange) {
@@ -74,8 +85,8 @@ export function getMonthRange(
 ): CalendarRange {
   const date = addMonths(new UTCDate(day), monthOffset);
   return {
-    firstDay: format(startOfMonth(date), CALENDAR_DAY_PATTERN),
-    lastDay: format(endOfMonth(date), CALENDAR_DAY_PATTERN),
+    firstDay: convertToCalendarDay(startOfMonth(date)),
+    lastDay: convertToCalendarDay(endOfMonth(date)),
   };
 }
 

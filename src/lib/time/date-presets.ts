@@ -2,16 +2,15 @@ import { UTCDate } from '@date-fns/utc';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfYear } from 'date-fns/endOfYear';
-import { format } from 'date-fns/format';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { sub } from 'date-fns/sub';
 
 import {
-  CALENDAR_DAY_PATTERN,
   type CalendarDay,
   type CalendarRange,
+  convertToCalendarDay,
 } from './calendar-day';
 
 export const DATE_PRESETS = [
@@ -54,7 +53,7 @@ export function resolveDatePreset(
 ): CalendarRange {
   const [first, last] = PRESET_RESOLVERS[preset](new UTCDate(today));
   return {
-    firstDay: format(first, CALENDAR_DAY_PATTERN),
-    lastDay: format(last, CALENDAR_DAY_PATTERN),
+    firstDay: convertToCalendarDay(first),
+    lastDay: convertToCalendarDay(last),
   };
 }

@@ -7,14 +7,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { PageScrollView, StackPage } from '@/components/ui/StackPage';
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
 import { JobProgress } from '@/screens/shared/JobProgress';
-import { SAMPLING_INTERVALS_S } from '@/services/position-source';
+import {
+  SAMPLING_INTERVALS_S,
+  SAMPLING_MODES,
+} from '@/services/position-source';
+import { UNIT_SYSTEMS } from '@/stores/settings';
 
 import { BackupSection, StorageSection } from './DataSections';
 import { DeletionSection } from './DeletionSection';
 import { StayDetectionSection } from './StayDetectionSection';
-
-const SAMPLING_MODES = ['batterySaver', 'balanced', 'precise'] as const;
-const UNIT_SYSTEMS = ['km', 'mi'] as const;
 
 export function SettingsHomeScreen() {
   const { t } = useTranslation();

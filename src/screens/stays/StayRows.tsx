@@ -13,8 +13,10 @@ import { formatDayWithWeekday, formatTotalHours } from '@/i18n/format';
 import { abbreviateSubtitle, getPlaceLabel } from '@/lib/stays/place-label';
 import type { Stay } from '@/lib/stays/stay';
 import type { RankedPlace } from '@/lib/stays/stay-statistics';
-import { CALENDAR_DAY_PATTERN, getCalendarDay } from '@/lib/time/calendar-day';
-import { formatLocalTime } from '@/lib/time/local-time';
+import {
+  getCalendarDay,
+  getCalendarDayAtOffset,
+} from '@/lib/time/calendar-day';
 import { useOpenTab } from '@/screens/shared/use-open-tab';
 
 export function StayRow({ stay }: { stay: Stay }) {
@@ -42,10 +44,9 @@ export function RankedPlaceRow({ place }: { place: RankedPlace }) {
   const navigation = useNavigation();
   const today = useToday();
   const { title, subtitle } = getPlaceLabel(place);
-  const lastDay = formatLocalTime(
+  const lastDay = getCalendarDayAtOffset(
     place.lastStartTs,
     place.lastUtcOffsetMin,
-    CALENDAR_DAY_PATTERN,
   );
   const visits = t('stays.visits', {
     count: place.stayCount,
